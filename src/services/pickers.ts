@@ -1,0 +1,7 @@
+/** A picker is visible while it is mounted. */
+export type PickerProps<Value> = {
+  title: string;
+  value: Value;
+  onConfirm: (value: Value) => void;
+  onCancel: () => void;
+};
