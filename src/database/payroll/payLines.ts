@@ -1,0 +1,33 @@
+import { listPayInputs } from './listPayInputs';
+import { createScopeFilter, type PayLineKey, type PayScope } from './payScope';
+import { calculatePayLine } from '../../domain/pay/calculatePayLine';
+import type { PayLine, PayslipRow } from '../../domain/pay/payLine';
+import type { DatabaseContext } from '../transaction';
+
+/** Calculates from the stored rates and entries, whatever the status of the periods. */
+export async function calculatePayLines(
+  context: DatabaseContext,
+  scope: PayScope,
+): Promise<(PayLine & PayLineKey)[]> {
+  const inputs = await listPayInputs(context, scope);
+  return inputs.map((input) => ({ ...calculatePayLine(input), periodId: input.period.id }));
+}
+
+/** Reads the lines that were written at close. */
+export async function listSnapshotLines(
+  { database }: DatabaseContext,
+  scope: PayScope,
+): Promise<(PayLine & PayLineKey)[]> {
+  if (scope.periods.length === 0) {
+    return [];
+  }
+  const snapshots = await database
+    .selectFrom('payLine')
+    .selectAll()
+    .where(createScopeFilter(scope))
+    .execute();
+  return snapshots.map(({ id, rowsJson, ...line }) => ({
+    ...line,
+    rows: JSON.parse(rowsJson) as PayslipRow[],
+  }));
+}
