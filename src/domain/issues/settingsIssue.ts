@@ -1,1 +1,6 @@
-export type SettingsIssue = never;
+export type SettingsIssue =
+  | { code: 'noWorkdays' }
+  | { code: 'currencyDecimalsLocked' }
+  /** `name` is the worker or work type whose rate or price cannot keep its value. */
+  | { code: 'priceLosesDecimals'; name: string }
+  | { code: 'priceTooLargeForDecimals'; name: string };
