@@ -35,7 +35,7 @@ const importZones = [
 
 const HERMES_MESSAGE = 'Hermes does not implement this API on both platforms.';
 const missingHermesProperties = [
-  ...['toSorted', 'formatRange', 'formatToParts', 'toArray'].map((property) => ({ property })),
+  ...['toSorted', 'formatRange', 'formatToParts'].map((property) => ({ property })),
   ...['Object', 'Map'].map((object) => ({ object, property: 'groupBy' })),
   ...['ListFormat', 'DisplayNames', 'RelativeTimeFormat', 'Segmenter'].map((property) => ({
     object: 'Intl',

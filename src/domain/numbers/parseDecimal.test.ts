@@ -6,7 +6,7 @@ import { MAX_AMOUNT } from '../money';
 import { LANGUAGES } from '../settings';
 import { ValidationError } from '../ValidationError';
 import { formatDecimalInput } from './formatDecimalInput';
-import { parseDecimal } from './parseDecimal';
+import { parseDecimal, removeCurrencySymbol } from './parseDecimal';
 
 const ENGLISH = { group: ',', decimal: '.' };
 const GERMAN = { group: '.', decimal: ',' };
@@ -102,5 +102,16 @@ describe('parseDecimal', () => {
     expect(getIssue(() => parseDecimal(text, createRule(decimals), separators))).toMatchObject({
       code,
     });
+  });
+});
+
+describe('removeCurrencySymbol', () => {
+  it.each([
+    ['$12.50', '$', '12.50'],
+    ['12,50€ ', '€', '12,50'],
+    ['1$2', '$', '1$2'],
+    ['120', '1', '120'],
+  ])('turns "%s" with symbol %s into "%s"', (text, symbol, expected) => {
+    expect(removeCurrencySymbol(text, symbol)).toBe(expected);
   });
 });

@@ -83,3 +83,15 @@ export function parseDecimal(text: string, rule: NumberRule, separators: NumberS
   assertInRange(scaledValue, rule);
   return scaledValue;
 }
+
+/** Removes `symbol` from either end of a pasted amount, unless it could be part of the number. */
+export function removeCurrencySymbol(text: string, symbol: string): string {
+  const amountText = text.trim();
+  if (/^[\p{Nd}.,-]|\p{Nd}$/u.test(symbol)) {
+    return amountText;
+  }
+  if (amountText.startsWith(symbol)) {
+    return amountText.slice(symbol.length);
+  }
+  return amountText.endsWith(symbol) ? amountText.slice(0, -symbol.length) : amountText;
+}

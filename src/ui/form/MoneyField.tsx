@@ -1,0 +1,18 @@
+import type { ReactNode } from 'react';
+
+import { useFormatter } from '../../i18n/FormatterProvider';
+import { TextField, type TextFieldProps } from './TextField';
+
+export function MoneyField(
+  props: Omit<TextFieldProps, 'prefix' | 'suffix' | 'inputMode'>,
+): ReactNode {
+  const { currency, isCurrencyPrefix, formatAmount } = useFormatter();
+  return (
+    <TextField
+      placeholder={formatAmount(0)}
+      inputMode={currency.decimals === 0 ? 'numeric' : 'decimal'}
+      {...(isCurrencyPrefix ? { prefix: currency.symbol } : { suffix: currency.symbol })}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,51 @@
+import { useLingui } from '@lingui/react/macro';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { type ReactNode, useState } from 'react';
+
+import { RowCard } from '../Card';
+import type { IconAction } from '../IconButton';
+import { IconTile } from '../IconTile';
+import { ListRow } from '../list/ListRow';
+import { Sheet } from './Sheet';
+
+export type MenuItem = IconAction & { description?: string; isDestructive?: boolean };
+
+type Menu = {
+  /** Pass to Screen's `headerAction`. */
+  openAction: IconAction;
+  /** Render anywhere in the screen. */
+  sheet: ReactNode;
+};
+
+/** A sheet of actions. Items that are `false` are left out. */
+export function useMenu(title: string, items: readonly (MenuItem | false)[]): Menu {
+  const { t } = useLingui();
+  const [isOpen, setIsOpen] = useState(false);
+  return {
+    openAction: { label: t`More actions`, icon: Ellipsis, onPress: () => setIsOpen(true) },
+    sheet: isOpen && (
+      <Sheet title={title} onClose={() => setIsOpen(false)}>
+        <RowCard>
+          {items.map(
+            (item) =>
+              item && (
+                <ListRow
+                  key={item.label}
+                  title={item.label}
+                  titleColor={item.isDestructive ? 'danger' : 'text'}
+                  subtitle={item.description}
+                  leading={
+                    <IconTile icon={item.icon} tone={item.isDestructive ? 'danger' : 'primary'} />
+                  }
+                  onPress={() => {
+                    setIsOpen(false);
+                    item.onPress();
+                  }}
+                />
+              ),
+          )}
+        </RowCard>
+      </Sheet>
+    ),
+  };
+}
