@@ -88,13 +88,17 @@ export function getSalaryMonthStartDay({ periodType, periodStartDay }: PeriodSch
   return periodType === 'monthly' || periodType === 'semiMonthly' ? periodStartDay : 1;
 }
 
+export function assertNotTooLate(date: CalendarDate, today: CalendarDate): void {
+  if (date > addMonths(today, 12)) {
+    throw new ValidationError({ code: 'dateTooLate', date });
+  }
+}
+
 export function assertPlausibleDate(
   date: CalendarDate,
   { today, firstPeriodStartDate }: { today: CalendarDate; firstPeriodStartDate: CalendarDate },
 ): void {
-  if (date > addMonths(today, 12)) {
-    throw new ValidationError({ code: 'dateTooLate', date });
-  }
+  assertNotTooLate(date, today);
   if (date < addMonths(firstPeriodStartDate, -12)) {
     throw new ValidationError({ code: 'dateTooEarly', date });
   }
