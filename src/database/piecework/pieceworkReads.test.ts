@@ -1,0 +1,116 @@
+import { getLastWorkType } from './getLastWorkType';
+import { listPieceEntries } from './listPieceEntries';
+import {
+  listPieceDayTotals,
+  listPieceQuantities,
+  listPieceTotalsByWorker,
+  listPieceTotalsByWorkType,
+} from './pieceTotals';
+import { createTestDatabase } from '../../../test/support/createTestDatabase';
+import {
+  insertPieceEntry,
+  insertWorker,
+  insertWorkType,
+} from '../../../test/support/insertRecords';
+
+const date = '2027-01-15';
+
+let context;
+let workerId;
+let workTypeId;
+
+const insertEntry = (values) =>
+  insertPieceEntry(context, { workerId, workTypeId, date, ...values });
+
+beforeEach(async () => {
+  context = await createTestDatabase();
+  workerId = (await insertWorker(context)).id;
+  workTypeId = (await insertWorkType(context)).id;
+});
+
+describe('listPieceEntries', () => {
+  it('pages through the period, newest first', async () => {
+    const { periodId } = await insertEntry({ note: 'second' });
+    await insertEntry({ note: 'first' });
+    await insertEntry({ note: 'third', date: '2027-01-14' });
+    await insertEntry({ date: '2027-02-01' });
+
+    const firstPage = await listPieceEntries(context, { periodId, limit: 2 });
+    const lastPage = await listPieceEntries(context, { periodId, limit: 2, offset: 2 });
+
+    expect([firstPage, lastPage]).toMatchObject([
+      { entries: [{ note: 'first' }, { note: 'second' }], nextOffset: 2 },
+      { entries: [{ note: 'third', workTypeName: 'Brick laying' }], nextOffset: null },
+    ]);
+  });
+});
+
+describe('piecework totals', () => {
+  it('add the rounded amounts and the quantities of each day', async () => {
+    const { periodId } = await insertEntry({ date: '2027-01-14' });
+    await insertEntry({ quantityThousandths: 1150 });
+    await insertEntry({ quantityThousandths: 1150 });
+
+    expect(await listPieceDayTotals(context, periodId)).toMatchObject([
+      { date, amount: 806, workTypes: [{ unit: 'm2', quantityThousandths: 2300, entryCount: 2 }] },
+      { date: '2027-01-14', amount: 4375 },
+    ]);
+  });
+
+  it('per worker cover one date and work type', async () => {
+    await insertEntry({ quantityThousandths: 8000 });
+    await insertEntry({ quantityThousandths: 1500 });
+    await insertEntry({ date: '2027-01-14' });
+    await insertEntry({ workTypeId: (await insertWorkType(context, { name: 'Tiling' })).id });
+
+    expect(await listPieceTotalsByWorker(context, { date, workTypeId })).toEqual([
+      { workerId, quantityThousandths: 9500, amount: 3325, entryCount: 2 },
+    ]);
+  });
+
+  it('per work type cover one date and worker', async () => {
+    await insertEntry({ quantityThousandths: 8000 });
+    await insertEntry({ date: '2027-01-14' });
+    await insertEntry({ workerId: (await insertWorker(context)).id });
+
+    expect(await listPieceTotalsByWorkType(context, { date, workerId })).toEqual([
+      { workTypeId, quantityThousandths: 8000, amount: 2800, entryCount: 1 },
+    ]);
+  });
+});
+
+describe('listPieceQuantities', () => {
+  it('returns each quantity of the date', async () => {
+    await insertEntry({ quantityThousandths: 8000 });
+    await insertEntry({ quantityThousandths: 8000 });
+    await insertEntry({ date: '2027-01-14' });
+
+    expect(await listPieceQuantities(context, { date, workTypeId })).toEqual([8000, 8000]);
+  });
+});
+
+describe('getLastWorkType', () => {
+  it('prefers the work type of that worker to a more recent one of another', async () => {
+    await insertEntry({ date: '2027-01-14' });
+    await insertEntry({
+      workerId: (await insertWorker(context)).id,
+      workTypeId: (await insertWorkType(context, { name: 'Tiling' })).id,
+    });
+
+    expect((await getLastWorkType(context, workerId)).name).toBe('Brick laying');
+  });
+
+  it('uses the entries of any worker when none is chosen', async () => {
+    await insertEntry();
+
+    expect((await getLastWorkType(context, null)).name).toBe('Brick laying');
+  });
+
+  it('never returns an archived work type', async () => {
+    await insertEntry({
+      workTypeId: (await insertWorkType(context, { name: 'Tiling', archivedAt: 1 })).id,
+    });
+
+    expect(await getLastWorkType(context, workerId)).toBeNull();
+  });
+});

@@ -1,0 +1,35 @@
+import { addOvertimeMinutes, type ShiftWithOvertime } from '../../domain/shifts/shiftOvertime';
+import {
+  type EntryFilter,
+  matchEntries,
+  WORKER_COLUMNS,
+  type WorkerColumns,
+} from '../entries/entryFilter';
+import { listRatesInRange } from '../entries/listRatesInRange';
+import { getPeriod } from '../periods/findPeriod';
+import type { DatabaseContext } from '../transaction';
+
+export type ShiftListItem = ShiftWithOvertime & WorkerColumns;
+
+export async function selectShifts(
+  context: DatabaseContext,
+  filter: EntryFilter,
+): Promise<ShiftListItem[]> {
+  const period = await getPeriod(context, filter.periodId);
+  const rates = await listRatesInRange(context, { ...period, workerId: filter.workerId });
+  const shifts = await context.database
+    .selectFrom('shift')
+    .innerJoin('worker', 'worker.id', 'shift.workerId')
+    .selectAll('shift')
+    .select(WORKER_COLUMNS)
+    .where(matchEntries('shift', filter))
+    .orderBy('shift.date', 'desc')
+    .orderBy('shift.startMinute')
+    .execute();
+  return addOvertimeMinutes(shifts, rates, period);
+}
+
+/** Returns the period's shifts, newest date first and by start time within a date. */
+export function listShifts(context: DatabaseContext, periodId: string): Promise<ShiftListItem[]> {
+  return selectShifts(context, { periodId });
+}
