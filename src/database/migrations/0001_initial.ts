@@ -41,6 +41,7 @@ const STATEMENTS = [
     anonymizedAt INTEGER,
     createdAt INTEGER NOT NULL
   ) STRICT`,
+  'CREATE INDEX worker_archivedAt ON worker (archivedAt)',
 
   `CREATE TABLE rate (
     id TEXT PRIMARY KEY,
@@ -51,6 +52,7 @@ const STATEMENTS = [
     endDate TEXT CHECK (endDate IS date(endDate) AND endDate >= startDate),
     UNIQUE (workerId, startDate)
   ) STRICT`,
+  'CREATE INDEX rate_endDate ON rate (endDate)',
 
   `CREATE TABLE workType (
     id TEXT PRIMARY KEY,
@@ -132,16 +134,18 @@ const STATEMENTS = [
       CHECK (net = base + overtime + piece + bonus - fine - absenceDeduction - advance),
     workedMinutes INTEGER NOT NULL,
     rowsJson TEXT NOT NULL CHECK (json_valid(rowsJson)),
+    isUnpaid INTEGER NOT NULL DEFAULT 0 CHECK (isUnpaid IN (0, 1)),
     UNIQUE (periodId, workerId)
   ) STRICT`,
-  'CREATE INDEX payLine_worker ON payLine (workerId)',
+  'CREATE INDEX payLine_worker ON payLine (workerId, periodId)',
+  'CREATE INDEX payLine_unpaid ON payLine (periodId) WHERE isUnpaid = 1',
 
   `CREATE TABLE payment (
     ${ENTRY_COLUMNS},
     amount INTEGER NOT NULL CHECK (amount > 0)
   ) STRICT`,
   'CREATE INDEX payment_period ON payment (periodId, workerId)',
-  'CREATE INDEX payment_worker ON payment (workerId)',
+  'CREATE INDEX payment_worker ON payment (workerId, periodId)',
 
   `CREATE TABLE equipment (
     id TEXT PRIMARY KEY,

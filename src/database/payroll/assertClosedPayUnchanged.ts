@@ -1,6 +1,7 @@
 import { calculatePayLines, listSnapshotLines } from './payLines';
 import { indexByLine } from './payScope';
 import type { CalendarDate } from '../../domain/dates';
+import { createClosedPeriodIssue } from '../../domain/issues/payrollIssue';
 import { PAY_COLUMNS, ZERO_PAY_TOTALS } from '../../domain/pay/payTotals';
 import { ValidationError } from '../../domain/ValidationError';
 import type { DatabaseContext } from '../transaction';
@@ -32,11 +33,6 @@ export async function assertClosedPayUnchanged(
     }),
   );
   if (changedPeriod) {
-    throw new ValidationError({
-      code: 'closedPayChanged',
-      periodId: changedPeriod.id,
-      startDate: changedPeriod.startDate,
-      endDate: changedPeriod.endDate,
-    });
+    throw new ValidationError(createClosedPeriodIssue('closedPayChanged', changedPeriod));
   }
 }

@@ -2,6 +2,7 @@ import { listPayInputs } from './listPayInputs';
 import { createScopeFilter, type PayLineKey, type PayScope } from './payScope';
 import { calculatePayLine } from '../../domain/pay/calculatePayLine';
 import type { PayLine, PayslipRow } from '../../domain/pay/payLine';
+import { PAY_COLUMNS } from '../../domain/pay/payTotals';
 import type { DatabaseContext } from '../transaction';
 
 /** Calculates from the stored rates and entries, whatever the status of the periods. */
@@ -23,10 +24,10 @@ export async function listSnapshotLines(
   }
   const snapshots = await database
     .selectFrom('payLine')
-    .selectAll()
+    .select([...PAY_COLUMNS, 'periodId', 'workerId', 'workedMinutes', 'rowsJson'])
     .where(createScopeFilter(scope))
     .execute();
-  return snapshots.map(({ id, rowsJson, ...line }) => ({
+  return snapshots.map(({ rowsJson, ...line }) => ({
     ...line,
     rows: JSON.parse(rowsJson) as PayslipRow[],
   }));

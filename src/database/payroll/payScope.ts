@@ -9,7 +9,7 @@ export type PayScope = { periods: readonly Period[]; workerIds?: readonly string
 /** Identifies one pay line. */
 export type PayLineKey = Pick<Entry, 'periodId' | 'workerId'>;
 
-export function serializeLineKey({ periodId, workerId }: PayLineKey): string {
+function serializeLineKey({ periodId, workerId }: PayLineKey): string {
   return `${periodId}:${workerId}`;
 }
 

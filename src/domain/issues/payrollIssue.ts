@@ -1,10 +1,21 @@
 import type { DateRange } from '../dates';
+import type { Period } from '../records';
 
-/** The closed period that blocks the action. */
-type BlockingPeriod = DateRange & { periodId: string };
+/** Names the closed period that blocks the action. */
+type ClosedPeriodIssue = DateRange & {
+  code: 'closedPayChanged' | 'nextPeriodClosed' | 'carriedDebtLocked';
+  periodId: string;
+};
 
 export type PayrollIssue =
-  | ({ code: 'closedPayChanged' } & BlockingPeriod)
-  | ({ code: 'nextPeriodClosed' } & BlockingPeriod)
-  | ({ code: 'carriedDebtLocked' } & BlockingPeriod)
+  | ClosedPeriodIssue
+  | { code: 'debtPeriodOpen' }
+  | { code: 'overpaymentCarried' }
   | { code: 'paymentNotRestorable' };
+
+export function createClosedPeriodIssue(
+  code: ClosedPeriodIssue['code'],
+  { id, startDate, endDate }: Period,
+): PayrollIssue {
+  return { code, periodId: id, startDate, endDate };
+}

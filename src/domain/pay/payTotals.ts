@@ -1,4 +1,4 @@
-import type { PayslipRow, PayTotals } from './payLine';
+import type { PayLine, PayslipRow, PayTotals } from './payLine';
 import { type Money, sumBy } from '../money';
 
 type PayComponent = Exclude<keyof PayTotals, 'net'>;
@@ -61,4 +61,9 @@ export function sumPayTotals(lines: readonly PayTotals[]): PayTotals {
 /** Returns pay after fines and absences, before advances. */
 export function getEarnedAmount({ net, advance }: Pick<PayTotals, 'net' | 'advance'>): Money {
   return net + advance;
+}
+
+/** Leaves out carried debts, for which no cash was handed over. */
+export function getCashAdvanceAmount({ rows }: Pick<PayLine, 'rows'>): Money {
+  return sumBy(rows, ({ kind, amount }) => (kind === 'advance' ? amount : 0));
 }

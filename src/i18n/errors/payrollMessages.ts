@@ -16,6 +16,9 @@ export const PAYROLL_MESSAGES: IssueMessages<PayrollIssue> = {
     const period = formatDateRange(issue, 'withYear');
     return msg`A debt was carried over to ${period}, which is closed. Reopen that period first.`;
   },
+  debtPeriodOpen: () => msg`Close this period before carrying a debt over.`,
+  overpaymentCarried: () =>
+    msg`This payment is part of a debt that was carried over to the next period. Undo the carry-over first.`,
   paymentNotRestorable: () =>
     msg`This payment cannot be brought back, because its worker or period no longer exists.`,
 };

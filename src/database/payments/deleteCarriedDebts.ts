@@ -1,0 +1,33 @@
+import { createClosedPeriodIssue } from '../../domain/issues/payrollIssue';
+import type { MoneyAdjustment } from '../../domain/records';
+import { ValidationError } from '../../domain/ValidationError';
+import type { PayrollFilter } from '../payroll/getPeriodPayroll';
+import { createScopeFilter } from '../payroll/payScope';
+import { getPeriod } from '../periods/findPeriod';
+import { type DatabaseContext, runTransaction } from '../transaction';
+
+/** Reverts `carryDebt`, so that the lines of `periodId` owe again. Returns the deleted advances. */
+export function deleteCarriedDebts(
+  context: DatabaseContext,
+  { periodId, workerIds }: PayrollFilter,
+): Promise<MoneyAdjustment[]> {
+  return runTransaction(context, async (context) => {
+    const periods = [await getPeriod(context, periodId)];
+    const advances = await context.database
+      .deleteFrom('adjustment')
+      .where(createScopeFilter({ periods, workerIds }, 'sourcePeriodId'))
+      .returningAll()
+      .execute();
+    const advancePeriodIds = advances.map((advance) => advance.periodId);
+    const closedPeriod = await context.database
+      .selectFrom('period')
+      .selectAll()
+      .where('id', 'in', [...new Set(advancePeriodIds)])
+      .where('status', '=', 'closed')
+      .executeTakeFirst();
+    if (closedPeriod) {
+      throw new ValidationError(createClosedPeriodIssue('carriedDebtLocked', closedPeriod));
+    }
+    return advances;
+  });
+}
