@@ -1,4 +1,4 @@
-import { assignPeriod, type Draft } from './entryRows';
+import { assignPeriod, deleteEntries, type Draft } from './entryRows';
 import { loadWorkersWithRates } from './loadWorkersWithRates';
 import { resolveConflicts } from './resolveConflicts';
 import type { EntryChanges } from './revertEntryChanges';
@@ -28,9 +28,6 @@ async function loadAttendance(
   workerIds: readonly string[],
   dates: readonly CalendarDate[],
 ): Promise<Attendance> {
-  if (dates.length === 0) {
-    return { shifts: [], absences: [] };
-  }
   const selectRows = <Row>(table: 'shift' | 'absence'): Promise<Row[]> =>
     database
       .selectFrom(table)
@@ -45,25 +42,28 @@ async function loadAttendance(
   };
 }
 
-async function deleteReplacedAbsences(
-  { database }: DatabaseContext,
+function deleteReplacedAbsences(
+  context: DatabaseContext,
   { shifts, absences }: Attendance,
 ): Promise<Absence[]> {
-  const replacedAbsences = absences.filter(({ workerId, date }) =>
-    shifts.some((shift) => shift.workerId === workerId && shift.date === date),
-  );
-  const absenceIds = replacedAbsences.map(({ id }) => id);
-  await database.deleteFrom('absence').where('id', 'in', absenceIds).execute();
-  return replacedAbsences;
+  const absenceIds = absences
+    .filter(({ workerId, date }) =>
+      shifts.some((shift) => shift.workerId === workerId && shift.date === date),
+    )
+    .map(({ id }) => id);
+  return deleteEntries(context, 'absence', absenceIds);
 }
 
 /** The one write path of shifts and absences: forms, batches and Undo all pass its rules. */
-export function insertAttendance(
+export async function insertAttendance(
   context: DatabaseContext,
   { shifts = [], absences = [], previousEntries = [], ...options }: AttendanceInput,
 ): Promise<EntryChanges> {
+  const drafts = [...shifts, ...absences];
+  if (drafts.length === 0) {
+    return { insertedIds: {} };
+  }
   return runTransaction(context, async (context) => {
-    const drafts = [...shifts, ...absences];
     const dates = drafts.map(({ date }) => date);
     const periodsByDate = await resolveOpenPeriods(context, dates);
     const workers = await loadWorkersWithRates(

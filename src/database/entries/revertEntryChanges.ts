@@ -1,12 +1,11 @@
-import { type RawBuilder, sql } from 'kysely';
-
 import { deleteEntries, ENTRY_TABLES, type EntryTable } from './entryRows';
 import { insertAttendance } from './insertAttendance';
 import type { StartDateMove } from './resolveConflicts';
-import { getEarlierDate } from '../../domain/dates';
+import { getRequired } from '../../domain/collections';
 import type { Absence } from '../../domain/records';
-import { assertClosedPayUnchanged } from '../payroll/assertClosedPayUnchanged';
+import { endsBefore } from '../../domain/workers/rateHistory';
 import { type DatabaseContext, runTransaction } from '../transaction';
+import { editRateHistories } from '../workers/editRateHistories';
 
 /** Everything that one save of new entries changed. */
 export type EntryChanges = {
@@ -15,27 +14,18 @@ export type EntryChanges = {
   startDateMoves?: StartDateMove[];
 };
 
-function selectEarlierEntries(table: EntryTable): RawBuilder<unknown> {
-  return sql`select 1 from ${sql.table(table)}
-    where workerId = rate.workerId and date < move.value ->> 'fromDate'`;
-}
-
-/** Skips a worker whose start date was edited since, or now has to cover other entries. */
 async function revertStartDateMoves(
   context: DatabaseContext,
   moves: readonly StartDateMove[],
 ): Promise<void> {
-  await sql`
-    update rate set startDate = move.value ->> 'fromDate'
-    from json_each(${JSON.stringify(moves)}) as move
-    where rate.workerId = move.value ->> 'workerId'
-      and rate.startDate = move.value ->> 'toDate'
-      and (rate.endDate is null or rate.endDate >= move.value ->> 'fromDate')
-      and not exists (${selectEarlierEntries('shift')})
-      and not exists (${selectEarlierEntries('pieceEntry')})`.execute(context.database);
-  await assertClosedPayUnchanged(context, {
-    workerIds: moves.map(({ workerId }) => workerId),
-    startDate: moves.map(({ toDate }) => toDate).reduce(getEarlierDate),
+  const movesByWorker = new Map(moves.map((move) => [move.workerId, move]));
+  await editRateHistories(context, [...movesByWorker.keys()], (rates, workerId) => {
+    const { fromDate, toDate } = getRequired(movesByWorker, workerId);
+    return rates.map((rate) =>
+      rate.startDate === toDate && !endsBefore(rate, fromDate)
+        ? { ...rate, startDate: fromDate }
+        : rate,
+    );
   });
 }
 

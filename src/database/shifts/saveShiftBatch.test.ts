@@ -126,14 +126,12 @@ describe('undoing a shift batch', () => {
     expect(await listColumn(context, 'rate', 'startDate')).toEqual(['2027-01-20']);
   });
 
-  it('keeps a moved start date that another shift now needs', async () => {
+  it('is refused when another shift now needs the moved start date', async () => {
     const { context, workerIds, saveBatch } = await createFixture(1, { startDate: '2027-01-20' });
     const changes = await saveBatch({ confirmations: { beforeEmploymentStart: true } });
     await insertShift(context, { workerId: workerIds[0], date: '2027-01-18' });
 
-    await revertEntryChanges(context, changes);
-
-    expect(await listColumn(context, 'rate', 'startDate')).toEqual(['2027-01-15']);
+    await expect(revertEntryChanges(context, changes)).rejects.toThrow('employmentExcludesEntry');
   });
 
   it('is refused after the period was closed', async () => {
