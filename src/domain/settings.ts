@@ -64,6 +64,10 @@ export function convertHundredthsToMinutes(hourHundredths: number): number {
   return multiplyAndRound([hourHundredths, MINUTES_PER_HOUR], 100);
 }
 
+export function convertMinutesToHundredths(minutes: number): number {
+  return multiplyAndRound([minutes, 100], MINUTES_PER_HOUR);
+}
+
 export function assertValidPayRules(rules: PayRules): void {
   assertInRange(rules.overtimeAfterMinutes, OVERTIME_MINUTES_RULE);
   assertInRange(rules.overtimeMultiplierHundredths, OVERTIME_MULTIPLIER_RULE);

@@ -1,12 +1,7 @@
 import { getToday } from '../../domain/clock';
 import { type DateRange, getEarlierDate, getLaterDate } from '../../domain/dates';
-import {
-  assertPlausibleDate,
-  getMissingRanges,
-  getSalaryMonthStartDay,
-} from '../../domain/periods/schedule';
-import type { Period } from '../../domain/records';
-import { getPayRules } from '../../domain/settings';
+import { createOpenPeriod } from '../../domain/periods/createOpenPeriod';
+import { assertPlausibleDate, getMissingRanges } from '../../domain/periods/schedule';
 import { insertRows } from '../insertRows';
 import { getSettings } from '../settings/getSettings';
 import { type DatabaseContext, runTransaction } from '../transaction';
@@ -28,14 +23,9 @@ async function insertMissingPeriods(
   requiredRange: DateRange,
 ): Promise<void> {
   const settings = await getSettings(context);
-  const periods = getMissingRanges(settings, coveredRange, requiredRange).map((range): Period => ({
-    ...range,
-    ...getPayRules(settings),
-    id: context.generateId(),
-    status: 'open',
-    closedAt: null,
-    salaryMonthStartDay: getSalaryMonthStartDay(settings),
-  }));
+  const periods = getMissingRanges(settings, coveredRange, requiredRange).map((range) =>
+    createOpenPeriod(context.generateId(), range, settings),
+  );
   await insertRows(context.database, 'period', periods);
 }
 
