@@ -1,4 +1,5 @@
 import { assertEmploymentCoversEntries } from './assertEmploymentCoversEntries';
+import { listRates } from './listRates';
 import { getToday } from '../../domain/clock';
 import { getRequired, groupBy } from '../../domain/collections';
 import { addDays, type CalendarDate, getEarlierDate } from '../../domain/dates';
@@ -63,12 +64,7 @@ export function editRateHistories(
   return runTransaction(context, async (context) => {
     const { database } = context;
     const uniqueIds = [...new Set(workerIds)];
-    const previousRates = await database
-      .selectFrom('rate')
-      .selectAll()
-      .where('workerId', 'in', uniqueIds)
-      .orderBy('startDate')
-      .execute();
+    const previousRates = await listRates(context, uniqueIds);
     const ratesByWorker = groupBy(previousRates, (rate) => rate.workerId);
     const edits = uniqueIds.map((workerId) => {
       const before = ratesByWorker.get(workerId) ?? [];
@@ -85,8 +81,8 @@ export function editRateHistories(
   });
 }
 
-/** For Undo: makes `rates` the whole history of each worker that they belong to. */
-export async function restoreRateHistories(
+/** Makes `rates`, earliest first, the whole history of each worker that they belong to. */
+export async function replaceRateHistories(
   context: DatabaseContext,
   rates: readonly Rate[],
 ): Promise<void> {

@@ -1,1 +1,3 @@
-export type EquipmentIssue = never;
+export type EquipmentIssue =
+  | { code: 'equipmentCodeTaken'; equipmentCode: string; equipmentName: string }
+  | { code: 'responsibleWorkerArchived'; workerName: string };

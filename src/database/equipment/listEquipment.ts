@@ -1,0 +1,35 @@
+import type { SelectQueryBuilder } from 'kysely';
+
+import type { EquipmentListItem } from '../../domain/equipment/filterEquipment';
+import type { Database, Schema } from '../schema';
+import type { DatabaseContext } from '../transaction';
+
+export function selectEquipment(
+  database: Database,
+): SelectQueryBuilder<Schema, 'equipment', EquipmentListItem> {
+  return database
+    .selectFrom('equipment')
+    .select(['id', 'name', 'code', 'serial', 'photoFileName', 'createdAt'])
+    .select(['location', 'responsibleWorkerId', 'status'])
+    .select(({ selectFrom }) =>
+      selectFrom('worker')
+        .select('worker.name')
+        .whereRef('worker.id', '=', 'responsibleWorkerId')
+        .as('responsibleWorkerName'),
+    );
+}
+
+export function listEquipment({ database }: DatabaseContext): Promise<EquipmentListItem[]> {
+  return selectEquipment(database).execute();
+}
+
+/** Returns what `workerIds` are responsible for. A written-off item has nothing to hand back. */
+export function listWorkerEquipment(
+  { database }: DatabaseContext,
+  { workerIds }: { workerIds: readonly string[] },
+): Promise<EquipmentListItem[]> {
+  return selectEquipment(database)
+    .where('responsibleWorkerId', 'in', workerIds)
+    .where('status', '!=', 'written_off')
+    .execute();
+}

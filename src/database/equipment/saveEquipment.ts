@@ -1,0 +1,72 @@
+import { assertWorkerCanReceive } from './assertWorkerCanReceive';
+import { listCurrentLocations } from './listLocations';
+import { parseLocation } from '../../domain/equipment/locations';
+import { createMove, isHandover } from '../../domain/equipment/moves';
+import type { Equipment } from '../../domain/records';
+import { getComparisonKey } from '../../domain/text';
+import { MAX_NAME_LENGTH, parseOptionalText, parseRequiredText } from '../../domain/textRules';
+import { ValidationError } from '../../domain/ValidationError';
+import type { Database, Schema } from '../schema';
+import { type DatabaseContext, runTransaction } from '../transaction';
+
+/** An `id` that is omitted or not yet stored creates the item. */
+export type EquipmentInput = Omit<Equipment, 'id' | 'createdAt'> & { id?: string };
+
+export async function assertCodeAvailable(
+  database: Database,
+  { id, codeKey }: Schema['equipment'],
+): Promise<void> {
+  const conflictingItem = await database
+    .selectFrom('equipment')
+    .select(['code as equipmentCode', 'name as equipmentName'])
+    .where('codeKey', '=', codeKey)
+    .where('id', '!=', id)
+    .executeTakeFirst();
+  if (conflictingItem) {
+    throw new ValidationError({ code: 'equipmentCodeTaken', ...conflictingItem });
+  }
+}
+
+/** Returns the item's id. An edit that is a handover also writes its move. */
+export function saveEquipment(context: DatabaseContext, input: EquipmentInput): Promise<string> {
+  return runTransaction(context, async (context) => {
+    const { database, clock, generateId } = context;
+    const { id = generateId(), responsibleWorkerId } = input;
+    const previous = await database
+      .selectFrom('equipment')
+      .selectAll()
+      .where('id', '=', id)
+      .executeTakeFirst();
+    // Leaving this item out lets the user correct the spelling of a location that only it has.
+    const locations = await listCurrentLocations(context, { excludedEquipmentId: id });
+    const item: Schema['equipment'] = {
+      id,
+      name: parseRequiredText(input.name, MAX_NAME_LENGTH),
+      code: parseRequiredText(input.code, MAX_NAME_LENGTH),
+      codeKey: getComparisonKey(input.code),
+      serial: parseOptionalText(input.serial, MAX_NAME_LENGTH),
+      photoFileName: input.photoFileName,
+      location: parseLocation(input.location, locations),
+      responsibleWorkerId,
+      status: input.status,
+      createdAt: previous?.createdAt ?? clock.getTime(),
+    };
+    await assertCodeAvailable(database, item);
+    if (responsibleWorkerId && responsibleWorkerId !== previous?.responsibleWorkerId) {
+      await assertWorkerCanReceive(context, responsibleWorkerId);
+    }
+    await database
+      .insertInto('equipment')
+      .values(item)
+      .onConflict((conflict) => conflict.column('id').doUpdateSet(item))
+      .execute();
+    if (previous && isHandover(previous, item)) {
+      const details = { id: generateId(), movedAt: clock.getTime(), note: null };
+      await database
+        .insertInto('equipmentMove')
+        .values(createMove(previous, item, details))
+        .execute();
+    }
+    return id;
+  });
+}

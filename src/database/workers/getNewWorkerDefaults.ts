@@ -1,0 +1,50 @@
+import { listWorkerNumbers } from './workerNumbers';
+import { getToday } from '../../domain/clock';
+import { addDays, type CalendarDate, containsDate } from '../../domain/dates';
+import type { Period } from '../../domain/records';
+import { createWorkerNumberGenerator } from '../../domain/workers/workerRules';
+import { getNearestPeriod } from '../periods/findPeriod';
+import { type DatabaseContext, runTransaction } from '../transaction';
+
+export type NewWorkerDefaults = {
+  number: number;
+  startDate: CalendarDate;
+  /** The period to pass to `previewSalary`; null while the current one is closed. */
+  currentPeriod: Period | null;
+};
+
+async function getDefaultStartDate(
+  { database, clock }: DatabaseContext,
+  currentPeriod: Period,
+): Promise<CalendarDate> {
+  const closedPeriods = database.selectFrom('period').selectAll().where('status', '=', 'closed');
+  if (!(await closedPeriods.limit(1).executeTakeFirst())) {
+    // Before the first close, the owner is entering workers who were already employed.
+    return currentPeriod.startDate;
+  }
+  const laterClosedPeriods = await closedPeriods
+    .where('startDate', '>=', currentPeriod.startDate)
+    .orderBy('startDate')
+    .execute();
+  return laterClosedPeriods.reduce(
+    (date, period) => (containsDate(period, date) ? addDays(period.endDate, 1) : date),
+    getToday(clock),
+  );
+}
+
+export function getNewWorkerDefaults(context: DatabaseContext): Promise<NewWorkerDefaults> {
+  return runTransaction(
+    context,
+    async (context) => {
+      const period = await getNearestPeriod(context, getToday(context.clock));
+      const workers = await listWorkerNumbers(context);
+      const generateNumber = createWorkerNumberGenerator(workers.map(({ number }) => number));
+      return {
+        number: generateNumber(),
+        startDate: await getDefaultStartDate(context, period),
+        currentPeriod: period.status === 'open' ? period : null,
+      };
+    },
+    'read only',
+  );
+}
