@@ -1,1 +1,11 @@
-export type BackupIssue = never;
+export type BackupIssue =
+  | { code: 'backupForeign' }
+  | { code: 'backupTruncated' }
+  | { code: 'backupCorrupted' }
+  | { code: 'backupNewer' }
+  | { code: 'backupUnsafePath' }
+  | { code: 'backupUnsupportedZip' }
+  | { code: 'backupAmbiguous' }
+  | { code: 'backupTooLarge'; maxBytes: number }
+  | { code: 'backupEntryTooLarge'; maxBytes: number }
+  | { code: 'databaseNewer' };
