@@ -1,4 +1,5 @@
 import { ValidationError } from '../../domain/ValidationError';
+import { requireRecord } from '../entries/requireRecord';
 import type { DatabaseContext } from '../transaction';
 
 /** An archived worker may keep the items that they are responsible for, but receives no others. */
@@ -6,11 +7,13 @@ export async function assertWorkerCanReceive(
   { database }: DatabaseContext,
   workerId: string,
 ): Promise<void> {
-  const { name, archivedAt } = await database
-    .selectFrom('worker')
-    .select(['name', 'archivedAt'])
-    .where('id', '=', workerId)
-    .executeTakeFirstOrThrow();
+  const { name, archivedAt } = requireRecord(
+    await database
+      .selectFrom('worker')
+      .select(['name', 'archivedAt'])
+      .where('id', '=', workerId)
+      .executeTakeFirst(),
+  );
   if (archivedAt !== null) {
     throw new ValidationError({ code: 'responsibleWorkerArchived', workerName: name });
   }

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 
 import { assertCodeAvailable } from './saveEquipment';
 import type { EquipmentMove } from '../../domain/records';
+import { requireRecord } from '../entries/requireRecord';
 import { insertRows } from '../insertRows';
 import type { Schema } from '../schema';
 import { type DatabaseContext, runTransaction } from '../transaction';
@@ -20,11 +21,13 @@ export function deleteEquipment(
       .where('equipmentId', '=', equipmentId)
       .orderBy(sql`rowid`)
       .execute();
-    const item = await database
-      .deleteFrom('equipment')
-      .where('id', '=', equipmentId)
-      .returningAll()
-      .executeTakeFirstOrThrow();
+    const item = requireRecord(
+      await database
+        .deleteFrom('equipment')
+        .where('id', '=', equipmentId)
+        .returningAll()
+        .executeTakeFirst(),
+    );
     return { item, moves };
   });
 }

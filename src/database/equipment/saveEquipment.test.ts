@@ -37,11 +37,11 @@ describe('saveEquipment', () => {
   it('writes one move when both the location and the worker change', async () => {
     const context = await createTestDatabase();
     const { id: responsibleWorkerId } = await insertWorker(context);
-    const id = await saveTestEquipment(context);
+    const equipmentId = await saveTestEquipment(context);
 
-    await saveTestEquipment(context, { id, location: 'Site 2', responsibleWorkerId });
+    await saveTestEquipment(context, { equipmentId, location: 'Site 2', responsibleWorkerId });
 
-    expect(await getEquipment(context, { equipmentId: id })).toMatchObject({
+    expect(await getEquipment(context, { equipmentId })).toMatchObject({
       moves: [{ fromLocation: 'Site 1', toLocation: 'Site 2', toWorkerName: 'Amina Yusuf' }],
     });
   });
@@ -50,11 +50,11 @@ describe('saveEquipment', () => {
     'saves the edit %j without a move',
     async (changes) => {
       const context = await createTestDatabase();
-      const id = await saveTestEquipment(context);
+      const equipmentId = await saveTestEquipment(context);
 
-      await saveTestEquipment(context, { id, ...changes });
+      await saveTestEquipment(context, { equipmentId, ...changes });
 
-      expect(await getEquipment(context, { equipmentId: id })).toMatchObject({
+      expect(await getEquipment(context, { equipmentId })).toMatchObject({
         ...changes,
         moves: [],
       });
@@ -82,11 +82,19 @@ describe('saveEquipment', () => {
   it('edits an item whose responsible worker has since been archived', async () => {
     const context = await createTestDatabase();
     const { id: responsibleWorkerId } = await insertWorker(context);
-    const id = await saveTestEquipment(context, { responsibleWorkerId });
+    const equipmentId = await saveTestEquipment(context, { responsibleWorkerId });
     await archiveWorkers(context, { workerIds: [responsibleWorkerId], endDate: '2027-01-15' });
 
-    await saveTestEquipment(context, { id, responsibleWorkerId, status: 'lost' });
+    await saveTestEquipment(context, { equipmentId, responsibleWorkerId, status: 'lost' });
 
     expect(await listEquipment(context)).toMatchObject([{ responsibleWorkerId, status: 'lost' }]);
+  });
+
+  it('rejects an edit of a deleted item', async () => {
+    const context = await createTestDatabase();
+
+    await expect(saveTestEquipment(context, { equipmentId: 'deleted' })).rejects.toMatchObject({
+      issue: { code: 'recordDeleted' },
+    });
   });
 });

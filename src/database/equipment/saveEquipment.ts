@@ -6,11 +6,14 @@ import type { Equipment } from '../../domain/records';
 import { getComparisonKey } from '../../domain/text';
 import { MAX_NAME_LENGTH, parseOptionalText, parseRequiredText } from '../../domain/textRules';
 import { ValidationError } from '../../domain/ValidationError';
+import { requireRecord } from '../entries/requireRecord';
 import type { Database, Schema } from '../schema';
 import { type DatabaseContext, runTransaction } from '../transaction';
 
-/** An `id` that is omitted or not yet stored creates the item. */
-export type EquipmentInput = Omit<Equipment, 'id' | 'createdAt'> & { id?: string };
+export type EquipmentInput = Omit<Equipment, 'id' | 'createdAt'> & {
+  /** The item to edit; omitted for a new one. */
+  equipmentId?: string;
+};
 
 export async function assertCodeAvailable(
   database: Database,
@@ -31,12 +34,17 @@ export async function assertCodeAvailable(
 export function saveEquipment(context: DatabaseContext, input: EquipmentInput): Promise<string> {
   return runTransaction(context, async (context) => {
     const { database, clock, generateId } = context;
-    const { id = generateId(), responsibleWorkerId } = input;
-    const previous = await database
-      .selectFrom('equipment')
-      .selectAll()
-      .where('id', '=', id)
-      .executeTakeFirst();
+    const { equipmentId, responsibleWorkerId } = input;
+    const id = equipmentId ?? generateId();
+    const previous = equipmentId
+      ? requireRecord(
+          await database
+            .selectFrom('equipment')
+            .selectAll()
+            .where('id', '=', id)
+            .executeTakeFirst(),
+        )
+      : undefined;
     // Leaving this item out lets the user correct the spelling of a location that only it has.
     const locations = await listCurrentLocations(context, { excludedEquipmentId: id });
     const item: Schema['equipment'] = {

@@ -2,7 +2,6 @@ import fc from 'fast-check';
 
 import { changePeriodSchedule, previewPeriodSchedule } from './changePeriodSchedule';
 import { ensureCurrentPeriod, ensurePeriods } from './ensurePeriods';
-import { ENTRY_TABLES } from './entryTables';
 import { createTestDatabase } from '../../../test/support/createTestDatabase';
 import {
   insertAbsence,
@@ -21,6 +20,7 @@ import {
 import { addDays } from '../../domain/dates';
 import { sumBy } from '../../domain/money';
 import { DEFAULT_PAY_RULES, PERIOD_TYPES } from '../../domain/settings';
+import { ENTRY_TABLES } from '../entries/entryRows';
 import { insertRows } from '../insertRows';
 import { calculatePayLines } from '../payroll/payLines';
 import { updatePayRules } from '../settings/updatePayRules';

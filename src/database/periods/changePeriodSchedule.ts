@@ -1,10 +1,10 @@
-import { ENTRY_TABLES } from './entryTables';
 import { getRegroupScope } from './getRegroupScope';
 import type { CalendarDate, DateRange } from '../../domain/dates';
 import { assertInRange } from '../../domain/numbers/numberRules';
 import { createRegroupedPeriod, getRegroupedRanges } from '../../domain/periods/regroupPeriods';
 import { getScheduledRange } from '../../domain/periods/schedule';
 import { PERIOD_START_DAY_RULE, type PeriodSchedule } from '../../domain/settings';
+import { ENTRY_TABLES } from '../entries/entryRows';
 import { insertRows } from '../insertRows';
 import type { Database } from '../schema';
 import { getSettings } from '../settings/getSettings';

@@ -1,8 +1,8 @@
-import { ENTRY_TABLES } from './entryTables';
 import { getToday } from '../../domain/clock';
 import { type CalendarDate, getLaterDate } from '../../domain/dates';
 import type { RegroupLimits } from '../../domain/periods/regroupPeriods';
 import type { Period } from '../../domain/records';
+import { ENTRY_TABLES } from '../entries/entryRows';
 import type { Database } from '../schema';
 import type { DatabaseContext } from '../transaction';
 

@@ -5,7 +5,7 @@ import { type Currency, MAX_AMOUNT } from '../../domain/money';
 import { MAX_CURRENCY_SYMBOL_LENGTH } from '../../domain/settings';
 import { parseRequiredText } from '../../domain/textRules';
 import { ValidationError } from '../../domain/ValidationError';
-import { ENTRY_TABLES } from '../periods/entryTables';
+import { ENTRY_TABLES } from '../entries/entryRows';
 import type { Database } from '../schema';
 import { type DatabaseContext, runTransaction } from '../transaction';
 

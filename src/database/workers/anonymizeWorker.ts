@@ -6,21 +6,6 @@ import { parseWorkerDetails } from '../../domain/workers/workerRules';
 import type { Database } from '../schema';
 import { type DatabaseContext, runTransaction } from '../transaction';
 
-export async function assertNotAnonymized(
-  { database }: DatabaseContext,
-  workerIds: readonly string[],
-): Promise<void> {
-  const anonymizedWorker = await database
-    .selectFrom('worker')
-    .select('id')
-    .where('id', 'in', workerIds)
-    .where('anonymizedAt', 'is not', null)
-    .executeTakeFirst();
-  if (anonymizedWorker) {
-    throw new ValidationError({ code: 'workerAnonymized' });
-  }
-}
-
 async function clearNotes(database: Database, workerId: string): Promise<void> {
   for (const table of ['shift', 'pieceEntry'] as const) {
     await database

@@ -1,4 +1,4 @@
-import { assertNotAnonymized } from './anonymizeWorker';
+import { assertWorkersEditable } from './assertWorkersEditable';
 import { editRateHistories, replaceRateHistories } from './editRateHistories';
 import { getRequired, indexById } from '../../domain/collections';
 import type { CalendarDate } from '../../domain/dates';
@@ -56,7 +56,7 @@ export function undoArchiveWorkers(
   { workerIds, previousRates }: ArchiveResult,
 ): Promise<void> {
   return runTransaction(context, async (context) => {
-    await assertNotAnonymized(context, workerIds);
+    await assertWorkersEditable(context, workerIds);
     await replaceRateHistories(context, previousRates);
     await setArchivedAt(context, workerIds, null);
   });
@@ -68,7 +68,7 @@ export function restoreWorker(
   { workerId, startDate }: { workerId: string; startDate: CalendarDate | null },
 ): Promise<void> {
   return runTransaction(context, async (context) => {
-    await assertNotAnonymized(context, [workerId]);
+    await assertWorkersEditable(context, [workerId]);
     await editRateHistories(context, [workerId], (rates) =>
       resumeEmployment(rates, { startDate, newRateId: context.generateId() }),
     );

@@ -22,8 +22,8 @@ const RECORD_FACTORIES = {
   'a closed payslip': (context) => closePeriodOn(context, '2027-01-15'),
   equipment: (context, workerId) => saveTestEquipment(context, { responsibleWorkerId: workerId }),
   'a past handover': async (context, workerId) => {
-    const id = await saveTestEquipment(context, { responsibleWorkerId: workerId });
-    await saveTestEquipment(context, { id, responsibleWorkerId: null });
+    const equipmentId = await saveTestEquipment(context, { responsibleWorkerId: workerId });
+    await saveTestEquipment(context, { equipmentId, responsibleWorkerId: null });
   },
 };
 

@@ -151,4 +151,12 @@ describe('updateWorker', () => {
       submitUpdate(context, workerId, { startDate: '2027-01-05' }),
     ).rejects.toMatchObject({ issue: { code: 'rateOverlap', startDate: '2027-01-01' } });
   });
+
+  it('rejects a deleted worker', async () => {
+    const context = await createTestDatabase();
+
+    await expect(submitUpdate(context, 'deleted', { name: 'Amina Obi' })).rejects.toMatchObject({
+      issue: { code: 'recordDeleted' },
+    });
+  });
 });

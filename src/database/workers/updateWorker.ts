@@ -1,4 +1,4 @@
-import { assertNotAnonymized } from './anonymizeWorker';
+import { assertWorkersEditable } from './assertWorkersEditable';
 import { editRateHistories } from './editRateHistories';
 import { assertNumberAvailable, listWorkerNumbers } from './workerNumbers';
 import { getToday } from '../../domain/clock';
@@ -24,7 +24,7 @@ export type WorkerUpdate = Required<WorkerDetailsInput> & {
 export function updateWorker(context: DatabaseContext, input: WorkerUpdate): Promise<void> {
   const { workerId, number, startDate, rateChange } = input;
   return runTransaction(context, async (context) => {
-    await assertNotAnonymized(context, [workerId]);
+    await assertWorkersEditable(context, [workerId]);
     const { currency } = await getSettings(context);
     const otherWorkers = (await listWorkerNumbers(context)).filter(({ id }) => id !== workerId);
     assertNumberAvailable(number, otherWorkers);

@@ -29,7 +29,7 @@ function getRateWithNeighbors(rates: RateHistory, rateId: string): RateWithNeigh
   const index = rates.findIndex(({ id }) => id === rateId);
   const rate = rates[index];
   if (!rate) {
-    throw new RangeError(`rates has no row with id ${rateId}`);
+    throw new ValidationError({ code: 'recordDeleted' });
   }
   return { previous: rates[index - 1], rate, next: rates[index + 1] };
 }
