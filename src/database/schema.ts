@@ -1,4 +1,4 @@
-import type { Kysely } from 'kysely';
+import type { Generated, Kysely } from 'kysely';
 
 import type { CurrencyDecimals } from '../domain/money';
 import type { PayLine } from '../domain/pay/payLine';
@@ -28,7 +28,12 @@ type SettingsRow = PeriodSchedule &
     isCrashReportingEnabled: 0 | 1;
   };
 
-export type PayLineRow = Omit<PayLine, 'rows'> & { id: string; periodId: string; rowsJson: string };
+export type PayLineRow = Omit<PayLine, 'rows'> & {
+  id: string;
+  periodId: string;
+  rowsJson: string; /** Derived from the payments; see `updateUnpaidFlags`. */
+  isUnpaid: Generated<0 | 1>;
+};
 
 export type Schema = {
   settings: SettingsRow;

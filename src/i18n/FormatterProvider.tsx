@@ -3,11 +3,11 @@ import './polyfills';
 import { I18nProvider } from '@lingui/react';
 import { createContext, type ReactNode, useEffect, useMemo, useState } from 'react';
 
+import { createFormatter, type Formatter } from './createFormatter';
+import { resolveLocale } from './resolveLocale';
 import type { Settings } from '../domain/settings';
 import { useServices } from '../services/ServicesContext';
 import { useRequiredContext } from '../services/useRequiredContext';
-import { createFormatter, type Formatter } from './createFormatter';
-import { resolveLocale } from './resolveLocale';
 
 const FormatterContext = createContext<Formatter | null>(null);
 

@@ -1,6 +1,5 @@
 import { type SelectQueryBuilder, sql } from 'kysely';
 
-import { IS_UNPAID_COLUMN } from './unpaidFlags';
 import type { Period } from '../../domain/records';
 import type { Schema } from '../schema';
 import type { DatabaseContext } from '../transaction';
@@ -45,7 +44,7 @@ export async function findUnpaidPeriods({
   database,
 }: DatabaseContext): Promise<UnpaidPeriods | null> {
   // The literal repeats the condition of the partial index payLine_unpaid.
-  const unpaidLines = database.selectFrom('payLine').where(IS_UNPAID_COLUMN, '=', sql.lit(1));
+  const unpaidLines = database.selectFrom('payLine').where('isUnpaid', '=', sql.lit(1));
   const periods = await findPendingPeriods(
     database.selectFrom('period').where('id', 'in', unpaidLines.select('periodId')),
   );

@@ -1,6 +1,5 @@
 import { listPeriodPayrolls } from './listPeriodPayrolls';
 import { createScopeFilter, filterScopeByStatus } from './payScope';
-import { IS_UNPAID_COLUMN } from './unpaidFlags';
 import { indexById } from '../../domain/collections';
 import type { Money } from '../../domain/money';
 import { getEarnedAmount } from '../../domain/pay/payTotals';
@@ -28,7 +27,7 @@ export async function summarizePeriods(
       fn.sum<number>('net').as('net'),
       fn.sum<number>('advance').as('advance'),
       fn.countAll<number>().as('workerCount'),
-      fn.sum<number>(IS_UNPAID_COLUMN).as('unpaidWorkerCount'),
+      fn.sum<number>('isUnpaid').as('unpaidWorkerCount'),
     ])
     .where(createScopeFilter(filterScopeByStatus({ periods }, 'closed')))
     .groupBy('periodId')

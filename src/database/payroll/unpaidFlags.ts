@@ -6,7 +6,6 @@ import type { DatabaseContext } from '../transaction';
  * `payLine.isUnpaid` is derived from payments. Its partial index lets Home find unpaid workers
  * without summing every payment ever made.
  */
-export const IS_UNPAID_COLUMN = sql.ref<0 | 1>('isUnpaid');
 
 /** Call it in every transaction that writes the snapshot or the payments of `periodIds`. */
 export async function updateUnpaidFlags(
@@ -16,7 +15,7 @@ export async function updateUnpaidFlags(
   await database
     .updateTable('payLine')
     .set(
-      IS_UNPAID_COLUMN,
+      'isUnpaid',
       sql<0 | 1>`net > (
         SELECT coalesce(sum(amount), 0) FROM payment
         WHERE payment.periodId = payLine.periodId AND payment.workerId = payLine.workerId

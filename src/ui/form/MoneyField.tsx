@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { useFormatter } from '../../i18n/FormatterProvider';
 import { TextField, type TextFieldProps } from './TextField';
+import { useFormatter } from '../../i18n/FormatterProvider';
 
 export function MoneyField(
   props: Omit<TextFieldProps, 'prefix' | 'suffix' | 'inputMode'>,

@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from 'react';
 
-import { useFormatter } from '../../i18n/FormatterProvider';
-import { useServices } from '../../services/ServicesContext';
 import { FieldLayout } from './FieldLayout';
 import { SelectBox } from './SelectBox';
+import { useFormatter } from '../../i18n/FormatterProvider';
+import { useServices } from '../../services/ServicesContext';
 
 type TimeInputProps = {
   label: string;

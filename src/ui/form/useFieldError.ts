@@ -2,11 +2,11 @@ import { type AnyFormApi, useField, useStore } from '@tanstack/react-form';
 import { type RefObject, useContext, useEffect, useRef } from 'react';
 import type { View } from 'react-native';
 
+import type { FieldBinding } from './useParsedForm';
 import type { ValidationIssue } from '../../domain/ValidationError';
 import { describeIssue } from '../../i18n/errors/describeError';
 import { useFormatter } from '../../i18n/FormatterProvider';
 import { ScrollIntoViewContext } from '../screen/ScrollContent';
-import type { FieldBinding } from './useParsedForm';
 
 type FieldError = {
   error: string | undefined;

@@ -12,11 +12,10 @@ const DELETE_THRESHOLD = 96;
 type DeletableRowProps = ListRowProps & { onPress: () => void; onDelete: () => void };
 
 /** A row that a swipe toward the start edge, or its accessibility action, deletes. */
-export function DeletableRow({ onDelete, onPress, ...rowProps }: DeletableRowProps): ReactNode {
+export function DeletableRow({ onDelete, ...rowProps }: DeletableRowProps): ReactNode {
   const { t } = useLingui();
   const styles = useStyles();
   const swipeableRef = useRef<SwipeableMethods>(null);
-  const wasDraggedRef = useRef(false);
 
   function handleSwipe(): void {
     // The list recycles this row, and a rejected deletion leaves it visible.
@@ -28,7 +27,6 @@ export function DeletableRow({ onDelete, onPress, ...rowProps }: DeletableRowPro
     <Swipeable
       ref={swipeableRef}
       rightThreshold={DELETE_THRESHOLD}
-      onSwipeableOpenStartDrag={() => (wasDraggedRef.current = true)}
       onSwipeableWillOpen={handleSwipe}
       childrenContainerStyle={styles.row}
       renderRightActions={() => (
@@ -39,8 +37,6 @@ export function DeletableRow({ onDelete, onPress, ...rowProps }: DeletableRowPro
     >
       <ListRow
         {...rowProps}
-        onPressIn={() => (wasDraggedRef.current = false)}
-        onPress={() => !wasDraggedRef.current && onPress()}
         accessibilityActions={[{ name: 'delete', label: t`Delete` }]}
         onAccessibilityAction={({ nativeEvent }) =>
           nativeEvent.actionName === 'delete' && onDelete()

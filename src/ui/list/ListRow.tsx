@@ -9,8 +9,10 @@ import { Text } from '../Text';
 import { type ColorName, SPACING } from '../theme';
 import { Touchable, type TouchableProps } from '../Touchable';
 
-// When the title would get less room than this, the value moves to its own line.
-const MIN_TITLE_WIDTH = 96;
+/** When the title would get less room than this, the value moves to its own line. */
+function getMinTitleWidth(title: string): number {
+  return title.length > 24 ? 150 : 104;
+}
 
 export type ListRowProps = Partial<Omit<TouchableProps, 'children' | 'style'>> & {
   title: string;
@@ -56,7 +58,7 @@ export function ListRow({
     <>
       {leading}
       <View style={styles.content}>
-        <View style={[styles.titles, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
+        <View style={[styles.titles, { flexBasis: getMinTitleWidth(title) * fontScale }]}>
           <Text variant="bodyStrong" color={titleColor}>
             {title}
           </Text>

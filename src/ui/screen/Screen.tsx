@@ -5,11 +5,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Action } from '../TextButton';
 import { createThemedStyles, GUTTER, SPACING } from '../theme';
-import { ToastOutlet } from '../toast/ToastOutlet';
 import { BottomPaddingContext } from './BottomPaddingContext';
 import { FLOATING_BUTTON_SIZE, FloatingButton } from './FloatingButton';
 import { ScrollContent } from './ScrollContent';
 import { type HeaderOptions, useHeader } from './useHeader';
+import { ToastOutlet } from '../toast/ToastOutlet';
 
 export type ScreenProps = HeaderOptions & {
   /** Use 'fixed' when a child, such as GroupedList, does the scrolling. */

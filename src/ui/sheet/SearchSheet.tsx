@@ -3,8 +3,8 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { GroupedList } from '../list/GroupedList';
 import type { SectionHeaderProps } from '../list/SectionHeader';
 import { SearchField } from '../SearchField';
-import { NoMatchState } from '../states/NoMatchState';
 import { Sheet, type SheetProps } from './Sheet';
+import { NoMatchState } from '../states/NoMatchState';
 
 type SearchSheetProps<Item> = Pick<SheetProps, 'title' | 'onClose' | 'footer'> & {
   searchLabel: string;

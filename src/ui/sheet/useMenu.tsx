@@ -5,8 +5,8 @@ import { type ReactNode, useState } from 'react';
 import { RowCard } from '../Card';
 import type { IconAction } from '../IconButton';
 import { IconTile } from '../IconTile';
-import { ListRow } from '../list/ListRow';
 import { Sheet } from './Sheet';
+import { ListRow } from '../list/ListRow';
 
 export type MenuItem = IconAction & { description?: string; isDestructive?: boolean };
 
