@@ -1,0 +1,3 @@
+export function AdjustmentFormScreen(): never {
+  throw new Error('AdjustmentFormScreen is not implemented');
+}

@@ -1,0 +1,3 @@
+export function AdjustmentsScreen(): never {
+  throw new Error('AdjustmentsScreen is not implemented');
+}

@@ -1,0 +1,3 @@
+export function BackupScreen(): never {
+  throw new Error('BackupScreen is not implemented');
+}

@@ -1,0 +1,3 @@
+export function RestoreScreen(): never {
+  throw new Error('RestoreScreen is not implemented');
+}

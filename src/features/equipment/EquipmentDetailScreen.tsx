@@ -1,0 +1,3 @@
+export function EquipmentDetailScreen(): never {
+  throw new Error('EquipmentDetailScreen is not implemented');
+}

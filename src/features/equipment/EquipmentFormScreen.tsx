@@ -1,0 +1,3 @@
+export function EquipmentFormScreen(): never {
+  throw new Error('EquipmentFormScreen is not implemented');
+}

@@ -1,0 +1,3 @@
+export function EquipmentMoveScreen(): never {
+  throw new Error('EquipmentMoveScreen is not implemented');
+}

@@ -1,0 +1,3 @@
+export function EquipmentScreen(): never {
+  throw new Error('EquipmentScreen is not implemented');
+}

@@ -1,0 +1,3 @@
+export function PaymentFormScreen(): never {
+  throw new Error('PaymentFormScreen is not implemented');
+}

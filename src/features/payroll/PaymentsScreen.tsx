@@ -1,0 +1,3 @@
+export function PaymentsScreen(): never {
+  throw new Error('PaymentsScreen is not implemented');
+}

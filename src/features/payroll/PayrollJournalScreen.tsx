@@ -1,0 +1,3 @@
+export function PayrollJournalScreen(): never {
+  throw new Error('PayrollJournalScreen is not implemented');
+}

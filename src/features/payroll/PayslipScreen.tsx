@@ -1,0 +1,3 @@
+export function PayslipScreen(): never {
+  throw new Error('PayslipScreen is not implemented');
+}

@@ -1,0 +1,3 @@
+export function PeriodDetailScreen(): never {
+  throw new Error('PeriodDetailScreen is not implemented');
+}

@@ -1,0 +1,3 @@
+export function PeriodReviewScreen(): never {
+  throw new Error('PeriodReviewScreen is not implemented');
+}

@@ -1,0 +1,3 @@
+export function PieceEntryFormScreen(): never {
+  throw new Error('PieceEntryFormScreen is not implemented');
+}

@@ -1,0 +1,3 @@
+export function PieceworkScreen(): never {
+  throw new Error('PieceworkScreen is not implemented');
+}

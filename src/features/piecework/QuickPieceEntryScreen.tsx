@@ -1,0 +1,3 @@
+export function QuickPieceEntryScreen(): never {
+  throw new Error('QuickPieceEntryScreen is not implemented');
+}

@@ -1,0 +1,3 @@
+export function WorkTypeFormScreen(): never {
+  throw new Error('WorkTypeFormScreen is not implemented');
+}

@@ -1,0 +1,3 @@
+export function WorkTypesScreen(): never {
+  throw new Error('WorkTypesScreen is not implemented');
+}

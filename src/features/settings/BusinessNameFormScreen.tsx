@@ -1,0 +1,3 @@
+export function BusinessNameFormScreen(): never {
+  throw new Error('BusinessNameFormScreen is not implemented');
+}

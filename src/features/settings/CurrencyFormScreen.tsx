@@ -1,0 +1,3 @@
+export function CurrencyFormScreen(): never {
+  throw new Error('CurrencyFormScreen is not implemented');
+}

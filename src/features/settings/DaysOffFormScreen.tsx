@@ -1,0 +1,3 @@
+export function DaysOffFormScreen(): never {
+  throw new Error('DaysOffFormScreen is not implemented');
+}

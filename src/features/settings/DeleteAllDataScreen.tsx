@@ -1,0 +1,3 @@
+export function DeleteAllDataScreen(): never {
+  throw new Error('DeleteAllDataScreen is not implemented');
+}

@@ -1,0 +1,3 @@
+export function PayRulesFormScreen(): never {
+  throw new Error('PayRulesFormScreen is not implemented');
+}

@@ -1,0 +1,3 @@
+export function PeriodScheduleFormScreen(): never {
+  throw new Error('PeriodScheduleFormScreen is not implemented');
+}

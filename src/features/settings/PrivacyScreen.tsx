@@ -1,0 +1,3 @@
+export function PrivacyScreen(): never {
+  throw new Error('PrivacyScreen is not implemented');
+}

@@ -1,0 +1,3 @@
+export function SettingsScreen(): never {
+  throw new Error('SettingsScreen is not implemented');
+}

@@ -1,0 +1,3 @@
+export function BatchShiftEntryScreen(): never {
+  throw new Error('BatchShiftEntryScreen is not implemented');
+}

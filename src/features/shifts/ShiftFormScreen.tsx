@@ -1,0 +1,41 @@
+import { useLingui } from '@lingui/react/macro';
+import type { ReactNode } from 'react';
+
+import { ShiftForm, type ShiftFormData } from './ShiftForm';
+import { getLastShift, getShift } from '../../database/shifts/getShift';
+import type { DatabaseContext } from '../../database/transaction';
+import { listWorkers } from '../../database/workers/listWorkers';
+import type { RouteParams, RouteProps } from '../../routes';
+import { Screen } from '../../ui/screen/Screen';
+import { NoWorkersState } from '../shared/NoWorkersState';
+import { QueryFallback } from '../shared/QueryFallback';
+import { useDatabaseQuery } from '../shared/useDatabaseQuery';
+import { findOnlyActiveWorkerId } from '../shared/WorkerField';
+
+async function loadShiftForm(
+  context: DatabaseContext,
+  params: RouteParams['ShiftForm'],
+): Promise<ShiftFormData> {
+  const workers = await listWorkers(context);
+  const shift = params.shiftId ? await getShift(context, params.shiftId) : null;
+  const workerId = shift?.workerId ?? params.workerId ?? findOnlyActiveWorkerId(workers);
+  const times = shift ?? (workerId ? await getLastShift(context, workerId) : null);
+  return { workers, shift, workerId, times, date: shift?.date ?? params.date };
+}
+
+export function ShiftFormScreen({ route }: RouteProps<'ShiftForm'>): ReactNode {
+  const { t } = useLingui();
+  const query = useDatabaseQuery(loadShiftForm, route.params);
+  const title = route.params.shiftId ? t`Edit shift` : t`New shift`;
+  if (!query.data) {
+    return <QueryFallback title={title} isForm query={query} />;
+  }
+  if (!query.data.workerId && query.data.workers.every(({ archivedAt }) => archivedAt !== null)) {
+    return (
+      <Screen title={title} isForm>
+        <NoWorkersState />
+      </Screen>
+    );
+  }
+  return <ShiftForm title={title} {...query.data} />;
+}

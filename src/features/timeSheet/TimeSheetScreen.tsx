@@ -1,0 +1,3 @@
+export function TimeSheetScreen(): never {
+  throw new Error('TimeSheetScreen is not implemented');
+}

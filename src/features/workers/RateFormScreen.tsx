@@ -1,0 +1,3 @@
+export function RateFormScreen(): never {
+  throw new Error('RateFormScreen is not implemented');
+}

@@ -1,0 +1,3 @@
+export function RateHistoryScreen(): never {
+  throw new Error('RateHistoryScreen is not implemented');
+}

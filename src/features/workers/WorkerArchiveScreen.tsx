@@ -1,0 +1,3 @@
+export function WorkerArchiveScreen(): never {
+  throw new Error('WorkerArchiveScreen is not implemented');
+}

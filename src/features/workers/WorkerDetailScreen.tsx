@@ -1,0 +1,3 @@
+export function WorkerDetailScreen(): never {
+  throw new Error('WorkerDetailScreen is not implemented');
+}

@@ -1,0 +1,3 @@
+export function WorkerFormScreen(): never {
+  throw new Error('WorkerFormScreen is not implemented');
+}

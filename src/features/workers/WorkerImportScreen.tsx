@@ -1,0 +1,3 @@
+export function WorkerImportScreen(): never {
+  throw new Error('WorkerImportScreen is not implemented');
+}

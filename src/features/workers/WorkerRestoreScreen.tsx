@@ -1,0 +1,3 @@
+export function WorkerRestoreScreen(): never {
+  throw new Error('WorkerRestoreScreen is not implemented');
+}
