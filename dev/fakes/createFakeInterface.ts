@@ -1,0 +1,21 @@
+import type { ComponentType } from 'react';
+
+import { createFakeDialogs } from './createFakeDialogs';
+import { FakeDatePicker, FakeTimePicker } from './FakePickers';
+import type { HapticKind, InterfaceServices } from '../../src/services/interfaceServices';
+
+export type FakeInterface = InterfaceServices & {
+  DialogHost: ComponentType;
+  playedHaptics: HapticKind[];
+};
+
+export function createFakeInterface(): FakeInterface {
+  const playedHaptics: HapticKind[] = [];
+  return {
+    ...createFakeDialogs(),
+    DatePicker: FakeDatePicker,
+    TimePicker: FakeTimePicker,
+    playedHaptics,
+    playHaptic: (kind) => playedHaptics.push(kind),
+  };
+}
