@@ -1,0 +1,24 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
+
+import { ADJUSTMENT_KIND_LABELS } from './labels';
+import type { Balance } from '../domain/pay/balance';
+import type { PayTotals } from '../domain/pay/payLine';
+
+export const PAY_COLUMN_LABELS: Record<keyof PayTotals, MessageDescriptor> = {
+  base: msg({ message: 'Base', context: 'pay column' }),
+  overtime: msg`Overtime`,
+  piece: msg`Piecework`,
+  bonus: ADJUSTMENT_KIND_LABELS.bonus,
+  fine: ADJUSTMENT_KIND_LABELS.fine,
+  absenceDeduction: ADJUSTMENT_KIND_LABELS.absence,
+  advance: ADJUSTMENT_KIND_LABELS.advance,
+  net: msg({ message: 'Net', context: 'pay column' }),
+};
+
+export const BALANCE_LABELS: Record<keyof Balance, MessageDescriptor> = {
+  paidAmount: msg`Paid`,
+  carriedAmount: msg`Carried over`,
+  unpaidAmount: msg`To pay`,
+  owedAmount: msg`Owed`,
+};
