@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { useIsFocused, useRoute } from '@react-navigation/native';
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { NoResultError } from 'kysely';
 import { useEffect } from 'react';
 
@@ -17,6 +17,11 @@ export type DatabaseQuery<Result> = {
   retry: () => void;
 };
 
+type QueryResult<Result> = Pick<
+  UseQueryResult<Result>,
+  'data' | 'error' | 'isError' | 'isRefetchError' | 'isPlaceholderData'
+> & { refetch: () => void };
+
 // Function names are minified in release builds, so they cannot serve as query keys.
 const functionIds = new Map<unknown, number>();
 
@@ -27,24 +32,20 @@ function getKeyPart(value: unknown): unknown {
   return functionIds.get(value) ?? value;
 }
 
-/**
- * Runs the module-level function `read`, and again after each mutation. A screen that is not
- * focused reloads only when it regains focus.
- */
-export function useDatabaseQuery<Inputs extends unknown[], Result>(
-  read: (context: DatabaseContext, ...inputs: Inputs) => Promise<Result>,
-  ...inputs: Inputs
-): DatabaseQuery<Result> {
+/** Returns the query options that tie a read to its screen. */
+export function useScreenQueryOptions(keyParts: readonly unknown[]): {
+  queryKey: unknown[];
+  enabled: boolean;
+} {
+  // The route key keeps a new form from starting with another screen's outdated result.
+  return { queryKey: [useRoute().key, ...keyParts.map(getKeyPart)], enabled: useIsFocused() };
+}
+
+/** Converts `result` to a DatabaseQuery, and shows a toast when its refetch fails. */
+export function useQueryResult<Result>(result: QueryResult<Result>): DatabaseQuery<Result> {
   const { t } = useLingui();
-  const context = useDatabaseContext();
   const setToast = useSetToast();
-  const { data, error, isError, isRefetchError, isPlaceholderData, refetch } = useQuery({
-    // The route key keeps a new form from starting with another screen's outdated result.
-    queryKey: [useRoute().key, ...[read, ...inputs].map(getKeyPart)],
-    queryFn: () => runTransaction(context, (context) => read(context, ...inputs), 'read only'),
-    enabled: useIsFocused(),
-    placeholderData: keepPreviousData,
-  });
+  const { data, error, isError, isRefetchError, isPlaceholderData, refetch } = result;
 
   // NoResultError means that the screen's record was just deleted and the screen is closing.
   const isOutdated = isRefetchError && !(error instanceof NoResultError);
@@ -59,4 +60,21 @@ export function useDatabaseQuery<Inputs extends unknown[], Result>(
   }, [isOutdated, error, refetch, setToast, t]);
 
   return { data, isPreviousData: isPlaceholderData, isError, retry: refetch };
+}
+
+/**
+ * Runs the module-level function `read`, and again after each mutation. A screen that is not
+ * focused reloads only when it regains focus.
+ */
+export function useDatabaseQuery<Inputs extends unknown[], Result>(
+  read: (context: DatabaseContext, ...inputs: Inputs) => Promise<Result>,
+  ...inputs: Inputs
+): DatabaseQuery<Result> {
+  const context = useDatabaseContext();
+  const result = useQuery({
+    ...useScreenQueryOptions([read, ...inputs]),
+    queryFn: () => runTransaction(context, (context) => read(context, ...inputs), 'read only'),
+    placeholderData: keepPreviousData,
+  });
+  return useQueryResult(result);
 }
