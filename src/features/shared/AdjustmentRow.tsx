@@ -1,0 +1,36 @@
+import { useLingui } from '@lingui/react/macro';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { ADJUSTMENT_DELETION, useUndoableDelete } from './useUndoableDelete';
+import type { MoneyAdjustment } from '../../domain/records';
+import { useFormatter } from '../../i18n/FormatterProvider';
+import { joinDetails } from '../../i18n/joinDetails';
+import { DeletableRow } from '../../ui/list/DeletableRow';
+import type { ListRowProps } from '../../ui/list/ListRow';
+
+type AdjustmentRowProps = Pick<ListRowProps, 'leading' | 'title' | 'subtitle'> & {
+  adjustment: MoneyAdjustment;
+};
+
+/** Appends the reason to `subtitle`, and signs the amount by its effect on net. */
+export function AdjustmentRow({
+  adjustment: { id, kind, amount, reason, sourcePeriodId },
+  subtitle,
+  ...rowProps
+}: AdjustmentRowProps): ReactNode {
+  const { t } = useLingui();
+  const { formatMoney } = useFormatter();
+  const navigation = useNavigation();
+  const deleteAdjustment = useUndoableDelete(ADJUSTMENT_DELETION);
+  return (
+    <DeletableRow
+      {...rowProps}
+      subtitle={joinDetails(subtitle, reason)}
+      value={formatMoney(kind === 'bonus' ? amount : -amount)}
+      valueCaption={sourcePeriodId === null ? null : t`Carried debt`}
+      onPress={() => navigation.navigate('AdjustmentForm', { kind, adjustmentId: id })}
+      onDelete={() => deleteAdjustment(id)}
+    />
+  );
+}
