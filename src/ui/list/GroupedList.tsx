@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useContext, useMemo } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useContext, useEffect, useMemo, useRef } from 'react';
 import { View } from 'react-native';
 
 import { BottomPaddingContext } from '../screen/BottomPaddingContext';
@@ -24,6 +24,8 @@ type GroupedListProps<Item> = {
   header?: ReactNode;
   emptyState?: ReactElement;
   onEndReached?: () => void;
+  /** The list scrolls to the item with this key whenever the key or its index changes. */
+  scrollTargetKey?: string;
 };
 
 function flattenSections<Item>(sections: readonly ListSection<Item>[]): ListCell<Item>[] {
@@ -47,13 +49,27 @@ export function GroupedList<Item>({
   header,
   emptyState,
   onEndReached,
+  scrollTargetKey,
 }: GroupedListProps<Item>): ReactNode {
   const styles = useStyles();
   const paddingBottom = useContext(BottomPaddingContext);
   const cells = useMemo(() => flattenSections(sections), [sections]);
+  const listRef = useRef<FlashListRef<ListCell<Item>>>(null);
+  const scrollTargetIndex =
+    scrollTargetKey === undefined
+      ? -1
+      : cells.findIndex((cell) => cell.type === 'item' && getKey(cell.item) === scrollTargetKey);
+
+  useEffect(() => {
+    if (scrollTargetIndex >= 0) {
+      void listRef.current?.scrollToIndex({ index: scrollTargetIndex, viewPosition: 0.3 });
+    }
+  }, [scrollTargetIndex]);
+
   return (
     <View style={styles.list}>
       <FlashList
+        ref={listRef}
         data={cells}
         keyExtractor={(cell) => (cell.type === 'header' ? `header:${cell.key}` : getKey(cell.item))}
         getItemType={(cell) => cell.type}
