@@ -20,6 +20,8 @@ export type ButtonProps = {
   icon?: LucideIcon;
   variant?: keyof typeof VARIANTS;
   isCompact?: boolean;
+  /** Truncates a long label, so that the button's height never changes. */
+  isSingleLine?: boolean;
   isDisabled?: boolean;
   /** Shows a spinner and ignores presses. */
   isBusy?: boolean;
@@ -31,6 +33,7 @@ export function Button({
   icon,
   variant = 'primary',
   isCompact,
+  isSingleLine,
   isDisabled,
   isBusy,
 }: ButtonProps): ReactNode {
@@ -50,6 +53,7 @@ export function Button({
         variant={isCompact ? 'label' : 'bodyStrong'}
         color={foreground}
         align="center"
+        numberOfLines={isSingleLine ? 1 : undefined}
         style={styles.label}
       >
         {label}

@@ -1,8 +1,7 @@
-import { useLingui } from '@lingui/react/macro';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 
-import { useConfirm } from '../useConfirm';
+import { useConfirmDiscard } from './useConfirmDiscard';
 import { type FormOptions, type ParsedForm, type Parsers, useParsedForm } from './useParsedForm';
 
 export type ScreenForm<Values> = ParsedForm<Values> & {
@@ -14,23 +13,13 @@ export type ScreenForm<Values> = ParsedForm<Values> & {
 export function useScreenForm<Values extends object, FieldParsers extends Parsers<Values>>(
   options: FormOptions<Values, FieldParsers>,
 ): ScreenForm<Values> {
-  const { t } = useLingui();
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const confirmDiscard = useConfirmDiscard();
   const form = useParsedForm(options);
   const isClosedRef = useRef(false);
 
   usePreventRemove(form.isDirty, async ({ data }) => {
-    const canLeave =
-      isClosedRef.current ||
-      (await confirm({
-        title: t`Discard changes?`,
-        message: t`What you entered has not been saved.`,
-        confirmLabel: t`Discard`,
-        cancelLabel: t`Keep editing`,
-        isDestructive: true,
-      }));
-    if (canLeave) {
+    if (isClosedRef.current || (await confirmDiscard())) {
       navigation.dispatch(data.action);
     }
   });
