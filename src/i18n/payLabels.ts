@@ -4,6 +4,7 @@ import { msg } from '@lingui/core/macro';
 import { ADJUSTMENT_KIND_LABELS } from './labels';
 import type { Balance } from '../domain/pay/balance';
 import type { PayTotals } from '../domain/pay/payLine';
+import type { Period } from '../domain/records';
 
 export const PAY_COLUMN_LABELS: Record<keyof PayTotals, MessageDescriptor> = {
   base: msg({ message: 'Base', context: 'pay column' }),
@@ -22,3 +23,12 @@ export const BALANCE_LABELS: Record<keyof Balance, MessageDescriptor> = {
   unpaidAmount: msg`To pay`,
   owedAmount: msg`Owed`,
 };
+
+export const PERIOD_STATUS_LABELS: Record<Period['status'], MessageDescriptor> = {
+  open: msg({ message: 'Open', context: 'period' }),
+  closed: msg({ message: 'Closed', context: 'period' }),
+};
+
+export const CARRIED_DEBT_LABEL = msg`Carried debt`;
+
+export const WORKER_NUMBER_LABEL = msg({ message: 'No.', context: 'worker number, abbreviated' });

@@ -2,16 +2,12 @@ import { createSafeFileName } from './createSafeFileName';
 import { EXPORT_DIRECTORY } from './paths';
 import { MS_PER_MINUTE } from '../domain/dates';
 import type { DeviceServices } from '../services/deviceServices';
+import type { ExportDocument } from '../services/exportDocument';
 import type { FilePath } from '../services/files';
 import type { FileType } from '../services/sharing';
 
 // On Android the receiving app can read the file after the share sheet has closed.
 const EXPORT_RETENTION_MS = 60 * MS_PER_MINUTE;
-
-/** `title` becomes the file name, and may contain any text. */
-export type ExportDocument =
-  | { fileType: 'pdf'; title: string; html: string }
-  | { fileType: 'xlsx'; title: string; bytes: Uint8Array };
 
 export async function deleteExpiredExports({ files, clock }: DeviceServices): Promise<void> {
   for (const timestamp of await files.list(EXPORT_DIRECTORY)) {
