@@ -27,10 +27,10 @@ export function useMenu(title: string, items: readonly (MenuItem | false)[]): Me
       <Sheet title={title} onClose={() => setIsOpen(false)}>
         <RowCard>
           {items.map(
-            (item) =>
+            (item, index) =>
               item && (
                 <ListRow
-                  key={item.label}
+                  key={index}
                   title={item.label}
                   titleColor={item.isDestructive ? 'danger' : 'text'}
                   subtitle={item.description}
