@@ -16,7 +16,7 @@ export type Column<Row> = {
   header: MessageDescriptor | { date: CalendarDate };
   /** Follows the header in parentheses. */
   unit?: string;
-  align: 'left' | 'right';
+  headerAlign: 'left' | 'right';
   getCell: (row: Row) => CellObject | null;
   getTotal?: (rows: readonly Row[]) => CellObject;
 };
@@ -50,7 +50,7 @@ export function createTextColumn<Row>(
 ): Column<Row> {
   return {
     header,
-    align: 'left',
+    headerAlign: 'left',
     getCell(row) {
       const value = getText(row);
       // The "@" format keeps "00417" or "=1+1" as text even after the cell is edited.
@@ -63,7 +63,7 @@ export function createDateColumn<Row>(
   header: MessageDescriptor,
   getDate: (row: Row) => CalendarDate,
 ): Column<Row> {
-  return { header, align: 'left', getCell: (row) => createDateCell(getDate(row)) };
+  return { header, headerAlign: 'right', getCell: (row) => createDateCell(getDate(row)) };
 }
 
 export function createNumberColumn<Row>(
@@ -74,7 +74,7 @@ export function createNumberColumn<Row>(
   return {
     header,
     unit: scale.unit,
-    align: 'right',
+    headerAlign: 'right',
     getCell(row) {
       const value = getValue(row);
       return value === null ? null : createNumberCell(value, scale);

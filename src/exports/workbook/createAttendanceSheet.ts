@@ -29,7 +29,7 @@ export function createAttendanceSheet(
 ): Worksheet {
   const dayColumns = timeSheet.dates.map((date, dateIndex): Column<TimeSheetRow> => ({
     header: { date },
-    align: 'right',
+    headerAlign: 'right',
     getCell: ({ cells }) => createDayCell(cells[dateIndex], formatter),
     getTotal: (rows) =>
       createNumberCell(

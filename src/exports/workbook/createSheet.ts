@@ -16,7 +16,7 @@ type CellRow = (CellObject | null)[];
 
 // Widths are in characters. The padding leaves room for the header's filter button.
 const COLUMN_PADDING = 5;
-const MAX_COLUMN_WIDTH = 64;
+const MAX_COLUMN_WIDTH = 40;
 const ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
 
 /** 0 → "A", 26 → "AA" */
@@ -42,17 +42,19 @@ function getColumnWidth(cellRows: readonly CellRow[], columnIndex: number): numb
   return Math.min(MAX_COLUMN_WIDTH, textLength + COLUMN_PADDING);
 }
 
-function createHeaderCell<Row>(i18n: I18n, { header, unit }: Column<Row>): CellObject {
-  const style = { fontWeight: 'bold', align: 'left', backgroundColor: '#DFF2E9' } as const;
+function createHeaderCell<Row>(i18n: I18n, { header, unit, headerAlign }: Column<Row>): CellObject {
+  // The indent keeps right-aligned text clear of the filter button.
+  const indent = headerAlign === 'right' ? 2 : 0;
+  const style = {
+    fontWeight: 'bold',
+    align: headerAlign,
+    indent,
+    backgroundColor: '#DFF2E9',
+  } as const;
   if ('date' in header) {
     return { ...createDateCell(header.date), ...style };
   }
   return { value: unit ? `${i18n._(header)} (${unit})` : i18n._(header), ...style };
-}
-
-function createDataCell<Row>(row: Row, { getCell, align }: Column<Row>): CellObject | null {
-  const cell = getCell(row);
-  return cell && { ...cell, align };
 }
 
 /** SUBTOTAL follows the filter. The stored value serves viewers that evaluate no formulas. */
@@ -77,7 +79,7 @@ export function createSheet<Row>(i18n: I18n, table: Table<Row>): Worksheet {
   const hasTotals = rows.length > 0 && columns.some(({ getTotal }) => getTotal);
   const cellRows = [
     columns.map((column) => createHeaderCell(i18n, column)),
-    ...rows.map((row) => columns.map((column) => createDataCell(row, column))),
+    ...rows.map((row) => columns.map(({ getCell }) => getCell(row))),
     ...(hasTotals ? [createTotalRow(i18n, table)] : []),
   ];
   return {

@@ -26,9 +26,6 @@ export function createWorkerColumns(workers: readonly PayrollWorker[]): Column<W
   const getWorker = ({ workerId }: WorkerRow): PayrollWorker => getRequired(workersById, workerId);
   return [
     createTextColumn(msg`Worker`, (row) => getWorker(row).name),
-    {
-      ...createNumberColumn(WORKER_NUMBER_LABEL, SCALES.integer, (row) => getWorker(row).number),
-      align: 'left',
-    },
+    createNumberColumn(WORKER_NUMBER_LABEL, SCALES.integer, (row) => getWorker(row).number),
   ];
 }

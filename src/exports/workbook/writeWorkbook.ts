@@ -20,6 +20,8 @@ export async function writeWorkbook(
 ): Promise<WorkbookDocument> {
   const buffer = await writeExcelFile(
     worksheets.map((worksheet) => ({ ...worksheet, sheet: createSafeSheetName(worksheet.sheet) })),
+    // Without a default font, LibreOffice sets bold cells in a serif font.
+    { fontFamily: 'Arial', fontSize: 10 },
   ).toArrayBuffer();
   return { fileType: 'xlsx', title, bytes: new Uint8Array(buffer) };
 }
