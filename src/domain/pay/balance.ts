@@ -35,6 +35,10 @@ export function sumBalances(balances: readonly Balance[]): Balance {
   };
 }
 
+export function isSettled({ unpaidAmount, owedAmount }: Balance): boolean {
+  return unpaidAmount === 0 && owedAmount === 0;
+}
+
 export function getPaymentStatus(balance: Balance): PaymentStatus {
   if (balance.owedAmount > 0) {
     return 'owes';

@@ -1,0 +1,64 @@
+import type { AppDriver } from '../../automation/createAppDriver';
+import type { Scene } from '../scene';
+
+const UNPAID_TASK = /not paid yet/;
+
+async function typePayment(app: AppDriver, amountText: string): Promise<void> {
+  await app.press(UNPAID_TASK, 'Amina Yusuf', 'Pay a part');
+  await app.fill('Amount', amountText);
+}
+
+/** Returns a scene's steps: pay `amountText` to one worker, then press `labels`. */
+function createPaymentSteps(amountText: string, ...labels: string[]): Scene['open'] {
+  return async (app) => {
+    await typePayment(app, amountText);
+    await app.press('Save payment', ...labels);
+  };
+}
+
+export const scenes: Scene[] = [
+  { name: 'payments', isMain: true, open: (app) => app.press(UNPAID_TASK) },
+  { name: 'payments-extreme', data: 'extreme', open: (app) => app.press(UNPAID_TASK) },
+  { name: 'payments-menu', open: createPaymentSteps('1000', 'Amina Yusuf') },
+  { name: 'payments-overpaid', open: createPaymentSteps('1800') },
+  { name: 'payments-all-paid', open: (app) => app.press(UNPAID_TASK, 'Mark everyone paid') },
+  {
+    name: 'payments-no-match',
+    async open(app) {
+      await app.press(UNPAID_TASK);
+      await app.fill('Search by name or role', 'Zoe');
+    },
+  },
+  {
+    name: 'payments-read-failure',
+    async open(app) {
+      await app.waitForText(UNPAID_TASK);
+      await app.failOperations(/from "payment"/);
+      await app.press(UNPAID_TASK);
+    },
+  },
+  { name: 'payment-form', open: (app) => typePayment(app, '1000') },
+  { name: 'payment-form-invalid', open: createPaymentSteps('0') },
+  { name: 'payslip-partly-paid', open: createPaymentSteps('1000', 'Amina Yusuf', 'Payslip') },
+  {
+    name: 'payslip-carried-debt',
+    open: createPaymentSteps('1800', 'Carry over to next period', 'Amina Yusuf', 'Payslip'),
+  },
+  {
+    name: 'payslip-extreme',
+    data: 'extreme',
+    open: (app) => app.press(UNPAID_TASK, /^Alexandria/, 'Payslip'),
+  },
+  {
+    name: 'payslip-text',
+    open: (app) => app.press(UNPAID_TASK, 'Bohdan Koval', 'Payslip', 'Share text'),
+  },
+  { name: 'export-period', open: (app) => app.press(UNPAID_TASK, 'Export') },
+  {
+    name: 'export-failure',
+    async open(app) {
+      await app.failOperations(/printToPdf/);
+      await app.press(UNPAID_TASK, 'Export', 'Payslips');
+    },
+  },
+];
