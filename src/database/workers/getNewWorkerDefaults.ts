@@ -9,20 +9,30 @@ import { type DatabaseContext, runTransaction } from '../transaction';
 export type NewWorkerDefaults = {
   number: number;
   startDate: CalendarDate;
+  /** The first date from today that lies in no closed period. */
+  firstOpenDate: CalendarDate;
   /** The period to pass to `previewSalary`; null while the current one is closed. */
   currentPeriod: Period | null;
 };
 
-async function getDefaultStartDate(
+async function hasClosedPeriod({ database }: DatabaseContext): Promise<boolean> {
+  const period = await database
+    .selectFrom('period')
+    .select('id')
+    .where('status', '=', 'closed')
+    .limit(1)
+    .executeTakeFirst();
+  return period !== undefined;
+}
+
+async function getFirstOpenDate(
   { database, clock }: DatabaseContext,
   currentPeriod: Period,
 ): Promise<CalendarDate> {
-  const closedPeriods = database.selectFrom('period').selectAll().where('status', '=', 'closed');
-  if (!(await closedPeriods.limit(1).executeTakeFirst())) {
-    // Before the first close, the owner is entering workers who were already employed.
-    return currentPeriod.startDate;
-  }
-  const laterClosedPeriods = await closedPeriods
+  const laterClosedPeriods = await database
+    .selectFrom('period')
+    .selectAll()
+    .where('status', '=', 'closed')
     .where('startDate', '>=', currentPeriod.startDate)
     .orderBy('startDate')
     .execute();
@@ -39,9 +49,12 @@ export function getNewWorkerDefaults(context: DatabaseContext): Promise<NewWorke
       const period = await getNearestPeriod(context, getToday(context.clock));
       const workers = await listWorkerNumbers(context);
       const generateNumber = createWorkerNumberGenerator(workers.map(({ number }) => number));
+      const firstOpenDate = await getFirstOpenDate(context, period);
       return {
         number: generateNumber(),
-        startDate: await getDefaultStartDate(context, period),
+        // Before the first close, the owner is entering workers who were already employed.
+        startDate: (await hasClosedPeriod(context)) ? firstOpenDate : period.startDate,
+        firstOpenDate,
         currentPeriod: period.status === 'open' ? period : null,
       };
     },

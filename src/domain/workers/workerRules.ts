@@ -13,13 +13,19 @@ export const WORKER_NUMBER_RULE: NumberRule = { decimals: 0, minimum: 1, maximum
 
 export type WorkerDetailsInput = { name: string; role?: string | null; phoneNote?: string | null };
 
+export const WORKER_DETAIL_PARSERS = {
+  name: (text: string): string => parseRequiredText(text, MAX_NAME_LENGTH),
+  role: (text?: string | null): string | null => parseOptionalText(text, MAX_NAME_LENGTH),
+  phoneNote: (text?: string | null): string | null => parseOptionalText(text, MAX_NOTE_LENGTH),
+};
+
 export function parseWorkerDetails(
   input: WorkerDetailsInput,
 ): Pick<Worker, 'name' | 'role' | 'phoneNote'> {
   return {
-    name: parseRequiredText(input.name, MAX_NAME_LENGTH),
-    role: parseOptionalText(input.role, MAX_NAME_LENGTH),
-    phoneNote: parseOptionalText(input.phoneNote, MAX_NOTE_LENGTH),
+    name: WORKER_DETAIL_PARSERS.name(input.name),
+    role: WORKER_DETAIL_PARSERS.role(input.role),
+    phoneNote: WORKER_DETAIL_PARSERS.phoneNote(input.phoneNote),
   };
 }
 
