@@ -1,3 +1,24 @@
-export function WorkerFormScreen(): never {
-  throw new Error('WorkerFormScreen is not implemented');
+import { useLingui } from '@lingui/react/macro';
+import type { ReactNode } from 'react';
+
+import { loadWorkerForm } from './loadWorkerForm';
+import { WorkerFallback } from './WorkerFallback';
+import { WorkerForm } from './WorkerForm';
+import type { RouteProps } from '../../routes';
+import { useDatabaseQuery } from '../shared/useDatabaseQuery';
+
+export function WorkerFormScreen({ navigation, route }: RouteProps<'WorkerForm'>): ReactNode {
+  const { t } = useLingui();
+  const query = useDatabaseQuery(loadWorkerForm, route.params);
+  const title = route.params.workerId ? t`Edit worker` : t`New worker`;
+  if (!query.data) {
+    return <WorkerFallback title={title} isForm query={query} />;
+  }
+  return (
+    <WorkerForm
+      title={title}
+      {...query.data}
+      onOpenImport={() => navigation.replace('WorkerImport')}
+    />
+  );
 }
