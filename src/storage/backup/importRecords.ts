@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 
-import { getPageEntryName, photoFileNameSchema, type TableDescription } from './manifest';
+import { getPageEntryName, PHOTO_FILE_NAME_PATTERN, type TableDescription } from './manifest';
 import type { BackupArchive } from './openBackupArchive';
 import { describeTables, insertPage } from './tablePages';
 import { migrateDatabase } from '../../database/openDatabase';
@@ -10,6 +10,8 @@ import { getReferencedPhotos } from '../photos';
 
 // expo-sqlite reports the cause only in the message. Other errors mean full or failing storage.
 const INVALID_DATA_PATTERN = /constraint failed|cannot store|malformed JSON/;
+// Random ids spread inserts over whole indexes, which do not fit in the default 2 MB cache.
+const CACHE_SIZE_KIB = 65_536;
 
 async function assertTablesMatch(
   database: Database,
@@ -44,7 +46,7 @@ async function assertRecordsConsistent(database: Database): Promise<void> {
     throw new ValidationError({ code: 'backupCorrupted' });
   }
   const photoFileNames = [...(await getReferencedPhotos(database))];
-  if (!photoFileNameSchema.array().safeParse(photoFileNames).success) {
+  if (!photoFileNames.every((fileName) => PHOTO_FILE_NAME_PATTERN.test(fileName))) {
     throw new ValidationError({ code: 'backupUnsafePath' });
   }
 }
@@ -58,6 +60,7 @@ export async function importRecords(database: Database, archive: BackupArchive):
   await migrateDatabase(database, schemaVersion);
   await assertTablesMatch(database, tables, ['name', 'columns']);
 
+  await sql`PRAGMA cache_size = ${sql.lit(-CACHE_SIZE_KIB)}`.execute(database);
   // Tables arrive in name order, not dependency order.
   await sql`PRAGMA foreign_keys = OFF`.execute(database);
   await database.transaction().execute((transaction) => insertTables(transaction, archive));

@@ -1,5 +1,5 @@
 import { strFromU8 } from 'fflate';
-import { z } from 'zod';
+import { isMatching, P } from 'ts-pattern';
 
 import { MIGRATIONS } from '../../database/openDatabase';
 import { ValidationError } from '../../domain/ValidationError';
@@ -9,27 +9,25 @@ export const MANIFEST_ENTRY_NAME = 'payroll-backup.json';
 
 const MAX_TIMESTAMP = Date.UTC(9999, 0);
 
-export const photoFileNameSchema = z.string().regex(/^[\w-]{1,100}\.\w{1,4}$/);
+export const PHOTO_FILE_NAME_PATTERN = /^[\w-]{1,100}\.\w{1,4}$/;
 
-// Every format version has this field.
-const headerSchema = z.object({ formatVersion: z.int().positive() });
+const COUNT_PATTERN = P.number.int().between(0, 1_000_000_000);
 
-const manifestSchema = headerSchema.extend({
-  schemaVersion: z.string(),
-  appVersion: z.string(),
-  createdAt: z.int().min(0).max(MAX_TIMESTAMP),
-  tables: z.array(
-    z.object({
-      name: z.string(),
-      columns: z.array(z.string()),
-      rowCount: z.int().min(0),
-      pageCount: z.int().min(0),
-    }),
-  ),
-  photos: z.array(photoFileNameSchema),
-});
+const MANIFEST_PATTERN = {
+  formatVersion: FORMAT_VERSION,
+  schemaVersion: P.string,
+  appVersion: P.string,
+  createdAt: P.number.int().between(0, MAX_TIMESTAMP),
+  tables: P.array({
+    name: P.string,
+    columns: P.array(P.string),
+    rowCount: COUNT_PATTERN,
+    pageCount: COUNT_PATTERN,
+  }),
+  photos: P.array(P.string.regex(PHOTO_FILE_NAME_PATTERN)),
+};
 
-export type Manifest = z.infer<typeof manifestSchema>;
+export type Manifest = P.infer<typeof MANIFEST_PATTERN>;
 export type TableDescription = Manifest['tables'][number];
 
 export function getPageEntryName(tableName: string, pageIndex: number): string {
@@ -40,19 +38,20 @@ export function getPhotoEntryName(fileName: string): string {
   return `photos/${fileName}`;
 }
 
-function parseJson<Value>(bytes: Uint8Array, schema: z.ZodType<Value>): Value {
+function parseJson(bytes: Uint8Array): unknown {
   try {
-    return schema.parse(JSON.parse(strFromU8(bytes)));
+    return JSON.parse(strFromU8(bytes));
   } catch {
     throw new ValidationError({ code: 'backupCorrupted' });
   }
 }
 
 export function parseManifest(bytes: Uint8Array): Manifest {
-  if (parseJson(bytes, headerSchema).formatVersion > FORMAT_VERSION) {
-    throw new ValidationError({ code: 'backupNewer' });
+  const manifest = parseJson(bytes);
+  if (!isMatching(MANIFEST_PATTERN, manifest)) {
+    const isNewer = isMatching({ formatVersion: P.number.gt(FORMAT_VERSION) }, manifest);
+    throw new ValidationError({ code: isNewer ? 'backupNewer' : 'backupCorrupted' });
   }
-  const manifest = parseJson(bytes, manifestSchema);
   if (!Object.keys(MIGRATIONS).includes(manifest.schemaVersion)) {
     throw new ValidationError({ code: 'backupNewer' });
   }
