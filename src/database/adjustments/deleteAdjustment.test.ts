@@ -2,6 +2,10 @@ import { deleteAdjustment, restoreAdjustment } from './deleteAdjustment';
 import { getAdjustment } from './getAdjustment';
 import { createTestDatabase } from '../../../test/support/createTestDatabase';
 import { insertAdjustment, insertWorker } from '../../../test/support/insertRecords';
+import { createClosedSalaryFixture } from '../../../test/support/payrollFixtures';
+import { addPayment } from '../payments/addPayment';
+import { carryDebt } from '../payments/carryDebt';
+import { deletePayments } from '../payments/deletePayments';
 import { closePeriod } from '../payroll/closePeriod';
 
 describe('a deleted carried debt', () => {
@@ -39,6 +43,31 @@ describe('a deleted carried debt', () => {
 
   it('is not restored after its source period was reopened', async () => {
     await context.database.updateTable('period').set({ status: 'open', closedAt: null }).execute();
+
+    await expect(restoreAdjustment(context, debt)).rejects.toThrow('carriedDebtNotRestorable');
+  });
+});
+
+describe('a deleted carried overpayment', () => {
+  let context;
+  let debt;
+
+  beforeEach(async () => {
+    const fixture = await createClosedSalaryFixture();
+    context = fixture.context;
+    await addPayment(context, { ...fixture.key, id: 'first', amount: 170_000 });
+    await addPayment(context, { ...fixture.key, id: 'second', amount: 1000 });
+    debt = await deleteAdjustment(context, (await carryDebt(context, fixture.key)).id);
+  });
+
+  it('is not restored after the overpayment was deleted', async () => {
+    await deletePayments(context, ['first', 'second']);
+
+    await expect(restoreAdjustment(context, debt)).rejects.toThrow('carriedDebtNotRestorable');
+  });
+
+  it('is not restored when only a part of it is still owed', async () => {
+    await deletePayments(context, ['second']);
 
     await expect(restoreAdjustment(context, debt)).rejects.toThrow('carriedDebtNotRestorable');
   });

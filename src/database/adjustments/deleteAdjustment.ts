@@ -2,6 +2,7 @@ import { insertAdjustments } from './insertAdjustments';
 import type { MoneyAdjustment } from '../../domain/records';
 import { ValidationError } from '../../domain/ValidationError';
 import { deleteEntry } from '../entries/entryRows';
+import { getPayslip } from '../payroll/getPayslip';
 import { type DatabaseContext, runTransaction } from '../transaction';
 
 /** Returns the input of `restoreAdjustment`. */
@@ -12,24 +13,17 @@ export function deleteAdjustment(
   return deleteEntry(context, 'adjustment', adjustmentId);
 }
 
-/** The source period must have stayed closed, and the debt must not have been carried again. */
+/** The source period must have stayed closed, and its line must still owe `amount`, uncarried. */
 async function assertDebtRestorable(
-  { database }: DatabaseContext,
-  { sourcePeriodId, workerId, createdAt }: MoneyAdjustment,
+  context: DatabaseContext,
+  sourcePeriodId: string,
+  { workerId, amount, createdAt }: MoneyAdjustment,
 ): Promise<void> {
-  const unchangedPeriod = await database
-    .selectFrom('period')
-    .select('id')
-    .where('id', '=', sourcePeriodId)
-    .where('closedAt', '<=', createdAt)
-    .executeTakeFirst();
-  const otherAdvance = await database
-    .selectFrom('adjustment')
-    .select('id')
-    .where('sourcePeriodId', '=', sourcePeriodId)
-    .where('workerId', '=', workerId)
-    .executeTakeFirst();
-  if (!unchangedPeriod || otherAdvance) {
+  const { period, line } =
+    (await getPayslip(context, { periodId: sourcePeriodId, workerId })) ?? {};
+  const hasStayedClosed = (period?.closedAt ?? Infinity) <= createdAt;
+  const isStillOwed = line?.carriedAmount === 0 && line.owedAmount >= amount;
+  if (!hasStayedClosed || !isStillOwed) {
     throw new ValidationError({ code: 'carriedDebtNotRestorable' });
   }
 }
@@ -40,7 +34,7 @@ export function restoreAdjustment(
 ): Promise<void> {
   return runTransaction(context, async (context) => {
     if (adjustment.sourcePeriodId !== null) {
-      await assertDebtRestorable(context, adjustment);
+      await assertDebtRestorable(context, adjustment.sourcePeriodId, adjustment);
     }
     await insertAdjustments(context, [adjustment], [adjustment]);
   });

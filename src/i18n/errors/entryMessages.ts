@@ -80,5 +80,5 @@ export const ENTRY_MESSAGES: IssueMessages<EntryIssue> = {
   carriedDebtNotEditable: () =>
     msg`This advance is a debt carried from an earlier period. It can be deleted, but not edited.`,
   carriedDebtNotRestorable: () =>
-    msg`This debt cannot be put back: it was carried again, or its period was reopened.`,
+    msg`This debt cannot be put back: it is no longer owed, was carried again, or its period was reopened.`,
 };
