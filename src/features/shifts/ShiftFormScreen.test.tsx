@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { sql } from 'kysely';
 
 import { createTestDatabase } from '../../../test/support/createTestDatabase';
 import { insertAbsence, insertShift, insertWorker } from '../../../test/support/insertRecords';
@@ -157,5 +158,52 @@ describe('Shift form', () => {
     await openNewShift(await createTestDatabase());
 
     expect(screen.getByRole('button', { name: 'Add worker' })).toBeVisible();
+  });
+});
+
+describe('Shift form on a full database', () => {
+  const NOTE = 'x'.repeat(200);
+  let context;
+  let user;
+
+  /** Inserts shifts with `NOTE` until the allocated pages have no space for another. */
+  async function fillShiftPages(workerId) {
+    // SQLite raises the limit to the current page count.
+    await sql`PRAGMA max_page_count = 1`.execute(context.database);
+    for (let index = 0; index < 1000; index++) {
+      await insertShift(context, { workerId, date: '2027-01-04', startMinute: index, note: NOTE });
+    }
+  }
+
+  const listTodaysShifts = async () =>
+    (await listStoredShifts(context)).filter(({ date }) => date === '2027-01-15');
+
+  beforeEach(async () => {
+    ({ context } = await createDatabaseWithWorker());
+    const otherWorker = await insertWorker(context, { name: 'Hugo Pereira', archivedAt: 1 });
+    await expect(fillShiftPages(otherWorker.id)).rejects.toThrow('database or disk is full');
+    user = await openNewShift(context);
+    await user.pickTime('End', '18:00');
+    await user.fill('Note', NOTE);
+    await user.press('Save shift');
+  });
+
+  it('reports the failure and stores nothing', async () => {
+    expect(screen.getByRole('alert')).toHaveTextContent('Could not save — storage full or busy');
+    expect(await listTodaysShifts()).toEqual([]);
+  });
+
+  it('keeps the values', () => {
+    expect(screen.getByLabelText('End, 6:00 PM')).toBeVisible();
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue(NOTE);
+  });
+
+  it('writes the shift once on Retry, after space is freed', async () => {
+    await user.press('Retry');
+    await sql`PRAGMA max_page_count = 10000`.execute(context.database);
+
+    await user.press('Retry');
+
+    expect(await listTodaysShifts()).toMatchObject([{ workedMinutes: 600, note: NOTE }]);
   });
 });
