@@ -6,6 +6,69 @@ async function openShiftForm(app: AppDriver): Promise<void> {
 }
 
 export const scenes: Scene[] = [
+  { name: 'shift-batch', isMain: true, open: (app) => app.press('Log day') },
+  { name: 'shift-batch-1', data: 'crewOf1', open: (app) => app.press('Log day') },
+  {
+    name: 'shift-batch-14',
+    data: 'crewOf14',
+    open: (app) => app.press('Log day', 'Carlos Rivera', 'Sick'),
+  },
+  { name: 'shift-batch-80', data: 'crewOf80', open: (app) => app.press('Log day') },
+  { name: 'shift-batch-extreme', data: 'extreme', open: (app) => app.press('Log day') },
+  { name: 'shift-batch-worker', open: (app) => app.press('Log day', 'Bohdan Koval') },
+  { name: 'shift-batch-logged', open: (app) => app.press('Log day', 'Previous day') },
+  {
+    name: 'shift-batch-saved',
+    async open(app) {
+      await app.press('Log day', /^Save \d+ shifts/);
+      await app.waitForText(/workers logged/);
+    },
+  },
+  {
+    name: 'shift-batch-no-workers',
+    data: 'empty',
+    open: (app) => app.press('Shift log', 'Log the day'),
+  },
+  {
+    name: 'shift-batch-first-day',
+    data: 'crewOf14',
+    now: '2027-01-01T17:30:00Z',
+    open: (app) => app.press('Log day'),
+  },
+  {
+    name: 'shift-batch-closed',
+    async open(app) {
+      await app.press('Log day');
+      await app.pickDate('Today', '2026-12-26');
+    },
+  },
+  {
+    name: 'shift-batch-save-failure',
+    async open(app) {
+      await app.press('Log day', 'Shift for Carlos Rivera');
+      await app.failOperations(/insert into/);
+      await app.press(/^Save \d+ shifts/);
+      await app.waitForText('Retry');
+    },
+  },
+  {
+    name: 'shift-batch-search',
+    data: 'crewOf80',
+    async open(app) {
+      await app.press('Log day');
+      await app.fill('Search by name or role', 'mason');
+    },
+  },
+  {
+    name: 'shift-batch-conflict',
+    data: 'crewOf80',
+    async open(app) {
+      await app.press('Log day');
+      await app.pickTime('Start', '05:00');
+      await app.press('Same for all', /^Save \d+ shifts/);
+      await app.waitForText(/^Overlaps/);
+    },
+  },
   { name: 'shift-log', isMain: true, open: (app) => app.press('Shift log') },
   { name: 'shift-log-empty', data: 'empty', open: (app) => app.press('Shift log') },
   { name: 'shift-log-closed', open: (app) => app.press('Shift log', 'Previous period') },

@@ -7,9 +7,10 @@ import { findMostCommonTimes } from '../../domain/shifts/findMostCommonTimes';
 import { listRatesInRange } from '../entries/listRatesInRange';
 import { type DatabaseContext, runTransaction } from '../transaction';
 
+type ActiveWorker = Pick<Worker, 'id' | 'name' | 'number' | 'role'>;
 type CurrentAbsence = { groupId: string; kind: AbsenceKind; endDate: CalendarDate };
 
-export type ShiftBatchWorker = Pick<Worker, 'id' | 'name' | 'number'> & {
+export type ShiftBatchWorker = ActiveWorker & {
   wasInPreviousCrew: boolean;
   /** From the worker's last shift before the date. */
   lastTimes: ShiftTimes | null;
@@ -30,12 +31,12 @@ export type ShiftBatchDefaults = {
 async function listActiveWorkers(
   context: DatabaseContext,
   date: CalendarDate,
-): Promise<Pick<Worker, 'id' | 'name' | 'number'>[]> {
+): Promise<ActiveWorker[]> {
   const rates = await listRatesInRange(context, { startDate: date, endDate: date });
   const workerIds = rates.map(({ workerId }) => workerId);
   return context.database
     .selectFrom('worker')
-    .select(['id', 'name', 'number'])
+    .select(['id', 'name', 'number', 'role'])
     .where('id', 'in', workerIds)
     .where('archivedAt', 'is', null)
     .orderBy('number')

@@ -8,6 +8,12 @@ import type { ShiftTimes } from '../records';
 
 export type DatedShiftTimes = ShiftTimes & { date: CalendarDate };
 
+export const DEFAULT_SHIFT_TIMES: ShiftTimes = {
+  startMinute: 8 * MINUTES_PER_HOUR,
+  endMinute: 16 * MINUTES_PER_HOUR,
+  breakMinutes: 0,
+};
+
 export const BREAK_MINUTES_RULE: NumberRule = { decimals: 0, minimum: 0, maximum: MINUTES_PER_DAY };
 
 /** A shift with more worked minutes needs confirmation. */
@@ -30,13 +36,16 @@ function getElapsedMinutes(shift: DatedShiftTimes, clock: Clock): number {
   return Math.max(0, getClockMinutes(shift) + startOffset - endOffset);
 }
 
-export function hasSameDateAndTimes(first: DatedShiftTimes, second: DatedShiftTimes): boolean {
+export function hasSameTimes(first: ShiftTimes, second: ShiftTimes): boolean {
   return (
-    first.date === second.date &&
     first.startMinute === second.startMinute &&
     first.endMinute === second.endMinute &&
     first.breakMinutes === second.breakMinutes
   );
+}
+
+export function hasSameDateAndTimes(first: DatedShiftTimes, second: DatedShiftTimes): boolean {
+  return first.date === second.date && hasSameTimes(first, second);
 }
 
 /** Returns the minutes to store, with every issue of that length, confirmed or not. */

@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import type { ShiftTimes } from '../../domain/records';
+import { DEFAULT_SHIFT_TIMES } from '../../domain/shifts/shiftLength';
 import { Banner } from '../../ui/Banner';
 import { Chip, ChipGroup } from '../../ui/Chip';
 import { Columns } from '../../ui/Columns';
@@ -15,11 +16,6 @@ import type { ParsedForm } from '../../ui/form/useParsedForm';
 type ShiftSpan = Omit<ShiftTimes, 'breakMinutes'>;
 type ShiftTimeValues = { span: ShiftSpan; breakMinutes: string };
 
-const DEFAULT_SHIFT_TIMES: ShiftTimes = {
-  startMinute: 8 * 60,
-  endMinute: 16 * 60,
-  breakMinutes: 0,
-};
 const BREAK_PRESETS = ['0', '30', '60'];
 
 export function getShiftTimeValues(times: ShiftTimes | null): ShiftTimeValues {

@@ -1,0 +1,42 @@
+import { useLingui } from '@lingui/react/macro';
+import type { ReactNode } from 'react';
+
+import { getShiftTimeValues, ShiftTimeFields } from './ShiftTimeFields';
+import type { ShiftTimes } from '../../domain/records';
+import { BREAK_MINUTES_RULE } from '../../domain/shifts/shiftLength';
+import { SubmitButton } from '../../ui/form/SubmitButton';
+import { useNumberInput } from '../../ui/form/useNumberInput';
+import { useParsedForm } from '../../ui/form/useParsedForm';
+import { Sheet, type SheetProps } from '../../ui/sheet/Sheet';
+
+type ShiftTimesSheetProps = Pick<SheetProps, 'title' | 'onClose'> & {
+  times: ShiftTimes;
+  onChange: (times: ShiftTimes) => void;
+  /** Shown below the submit button. */
+  children?: ReactNode;
+};
+
+export function ShiftTimesSheet({
+  times,
+  onChange,
+  children,
+  ...sheetProps
+}: ShiftTimesSheetProps): ReactNode {
+  const { t } = useLingui();
+  const { parseNumber } = useNumberInput();
+  const form = useParsedForm({
+    defaultValues: getShiftTimeValues(times),
+    parsers: { breakMinutes: (text) => parseNumber(text, BREAK_MINUTES_RULE) },
+    async onSubmit({ span, breakMinutes }) {
+      onChange({ ...span, breakMinutes });
+      sheetProps.onClose();
+    },
+  });
+  return (
+    <Sheet {...sheetProps}>
+      <ShiftTimeFields fields={form.fields} />
+      <SubmitButton form={form} label={t`Use these times`} />
+      {children}
+    </Sheet>
+  );
+}
