@@ -28,7 +28,7 @@ export type RouteParams = {
   WorkTypes: undefined;
   WorkTypeForm: { workTypeId?: string };
 
-  Adjustments: undefined;
+  Adjustments: { kind: AdjustmentKind } | undefined;
   AdjustmentForm: EntryDefaults & {
     kind: AdjustmentKind;
     adjustmentId?: string;

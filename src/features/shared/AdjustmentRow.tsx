@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { ADJUSTMENT_DELETION, useUndoableDelete } from './useUndoableDelete';
+import { getSignedAmount } from '../../domain/pay/payTotals';
 import type { MoneyAdjustment } from '../../domain/records';
 import { useFormatter } from '../../i18n/FormatterProvider';
 import { joinDetails } from '../../i18n/joinDetails';
@@ -15,7 +16,7 @@ type AdjustmentRowProps = Pick<ListRowProps, 'leading' | 'title' | 'subtitle'> &
 
 /** Appends the reason to `subtitle`, and signs the amount by its effect on net. */
 export function AdjustmentRow({
-  adjustment: { id, kind, amount, reason, sourcePeriodId },
+  adjustment,
   subtitle,
   ...rowProps
 }: AdjustmentRowProps): ReactNode {
@@ -23,11 +24,12 @@ export function AdjustmentRow({
   const { formatMoney } = useFormatter();
   const navigation = useNavigation();
   const deleteAdjustment = useUndoableDelete(ADJUSTMENT_DELETION);
+  const { id, kind, reason, sourcePeriodId } = adjustment;
   return (
     <DeletableRow
       {...rowProps}
       subtitle={joinDetails(subtitle, reason)}
-      value={formatMoney(kind === 'bonus' ? amount : -amount)}
+      value={formatMoney(getSignedAmount(adjustment))}
       valueCaption={sourcePeriodId === null ? null : t`Carried debt`}
       onPress={() => navigation.navigate('AdjustmentForm', { kind, adjustmentId: id })}
       onDelete={() => deleteAdjustment(id)}
