@@ -4,9 +4,11 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { AppLockGuard } from './features/lock/AppLockGuard';
 import { ErrorBoundary } from './features/recovery/ErrorBoundary';
 import { SettingsProvider } from './features/shared/SettingsProvider';
 import { TodayProvider } from './features/shared/TodayProvider';
+import { RestartNoticeOutlet } from './features/startup/RestartNoticeOutlet';
 import { StorageProvider } from './features/startup/StorageProvider';
 import { FormatterProvider } from './i18n/FormatterProvider';
 import { Navigation } from './Navigation';
@@ -29,9 +31,13 @@ export function App({ services }: { services: Services }): ReactNode {
                 <SettingsProvider>
                   <TodayProvider>
                     <ToastProvider>
-                      <ErrorBoundary>
-                        <Navigation />
-                      </ErrorBoundary>
+                      <AppLockGuard>
+                        <RestartNoticeOutlet>
+                          <ErrorBoundary>
+                            <Navigation />
+                          </ErrorBoundary>
+                        </RestartNoticeOutlet>
+                      </AppLockGuard>
                     </ToastProvider>
                   </TodayProvider>
                 </SettingsProvider>

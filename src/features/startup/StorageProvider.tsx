@@ -2,11 +2,12 @@ import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { type ReactNode, useCallback, useEffect, useRef, useState } from 'react';
 
 import { LaunchFailureScreen } from './LaunchFailureScreen';
+import { RestartNoticeContext } from './RestartNoticeOutlet';
 import type { DatabaseContext } from '../../database/transaction';
 import { useServices } from '../../services/ServicesContext';
 import { openStorage } from '../../storage/openStorage';
 import { StandaloneScreen } from '../../ui/screen/StandaloneScreen';
-import { RestartContext, StorageContext } from '../shared/StorageContext';
+import { RestartContext, type RestartNotice, StorageContext } from '../shared/StorageContext';
 
 type StorageState =
   | { status: 'opening' }
@@ -27,6 +28,7 @@ export function StorageProvider({ children }: { children: ReactNode }): ReactNod
   const services = useServices();
   const [state, setState] = useState<StorageState>({ status: 'opening' });
   const [launchCount, setLaunchCount] = useState(0);
+  const [notice, setNotice] = useState<RestartNotice | null>(null);
   const previousCloseRef = useRef<Promise<unknown>>(Promise.resolve());
 
   useEffect(() => {
@@ -42,7 +44,8 @@ export function StorageProvider({ children }: { children: ReactNode }): ReactNod
     };
   }, [services, launchCount]);
 
-  const restartApp = useCallback(() => {
+  const restartApp = useCallback((nextNotice: RestartNotice | null) => {
+    setNotice(nextNotice);
     setState({ status: 'opening' });
     setLaunchCount((count) => count + 1);
   }, []);
@@ -51,12 +54,14 @@ export function StorageProvider({ children }: { children: ReactNode }): ReactNod
     return <StandaloneScreen />;
   }
   if (state.status === 'failed') {
-    return <LaunchFailureScreen error={state.error} onRetry={restartApp} />;
+    return <LaunchFailureScreen error={state.error} onRetry={() => restartApp(notice)} />;
   }
   return (
     <RestartContext value={restartApp}>
       <StorageContext value={state.context}>
-        <QueryClientProvider client={state.queryClient}>{children}</QueryClientProvider>
+        <QueryClientProvider client={state.queryClient}>
+          <RestartNoticeContext value={notice}>{children}</RestartNoticeContext>
+        </QueryClientProvider>
       </StorageContext>
     </RestartContext>
   );

@@ -1,0 +1,35 @@
+import { screen } from '@testing-library/react-native';
+
+import { renderApp } from '../../../test/support/renderApp';
+import { runWithMigration } from '../../../test/support/runWithMigration';
+import { createPopulatedDatabase } from '../../../test/support/storage';
+
+async function launchWithFailingMigration() {
+  const context = await createPopulatedDatabase('Amina Yusuf');
+  const statements = ["update worker set name = 'Changed'", 'select * from missingTable'];
+  return runWithMigration(statements, () => renderApp(context));
+}
+
+describe('Launch failure screen', () => {
+  it('appears after a failed migration', async () => {
+    await launchWithFailingMigration();
+
+    expect(screen.getByText('Could not open your records')).toBeVisible();
+  });
+
+  it('opens the unchanged records on Retry', async () => {
+    const user = await launchWithFailingMigration();
+
+    await user.press('Retry', 'Workers');
+
+    expect(screen.getByText('Amina Yusuf')).toBeVisible();
+  });
+
+  it('asks for an update when a newer version wrote the database', async () => {
+    const context = await runWithMigration([], () => createPopulatedDatabase());
+
+    await renderApp(context);
+
+    expect(screen.getByText(/^Your data was saved by a newer version/)).toBeVisible();
+  });
+});
