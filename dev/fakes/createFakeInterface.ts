@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import { createFakeDialogs } from './createFakeDialogs';
+import { FakeCameraView } from './FakeCameraView';
 import { FakeDatePicker, FakeTimePicker } from './FakePickers';
 import type { HapticKind, InterfaceServices } from '../../src/services/interfaceServices';
 
@@ -15,6 +16,7 @@ export function createFakeInterface(): FakeInterface {
     ...createFakeDialogs(),
     DatePicker: FakeDatePicker,
     TimePicker: FakeTimePicker,
+    CameraView: FakeCameraView,
     playedHaptics,
     playHaptic: (kind) => playedHaptics.push(kind),
   };

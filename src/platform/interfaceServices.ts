@@ -1,3 +1,4 @@
+import { CameraView } from './CameraView';
 import { DatePicker, TimePicker } from './pickers';
 import { playHaptic } from './playHaptic';
 import { showDialog } from './showDialog';
@@ -7,5 +8,6 @@ export const interfaceServices: InterfaceServices = {
   showDialog,
   DatePicker,
   TimePicker,
+  CameraView,
   playHaptic,
 };
