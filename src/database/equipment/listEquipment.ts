@@ -23,6 +23,13 @@ export function listEquipment({ database }: DatabaseContext): Promise<EquipmentL
   return selectEquipment(database).execute();
 }
 
+export function listEquipmentByIds(
+  { database }: DatabaseContext,
+  { equipmentIds }: { equipmentIds: readonly string[] },
+): Promise<EquipmentListItem[]> {
+  return selectEquipment(database).where('id', 'in', equipmentIds).orderBy('codeKey').execute();
+}
+
 /** Returns what `workerIds` are responsible for. A written-off item has nothing to hand back. */
 export function listWorkerEquipment(
   { database }: DatabaseContext,

@@ -3,7 +3,12 @@ import { sql } from 'kysely';
 import { assertWorkerCanReceive } from './assertWorkerCanReceive';
 import { listCurrentLocations } from './listLocations';
 import { parseLocation } from '../../domain/equipment/locations';
-import { type Assignment, createMove, isHandover } from '../../domain/equipment/moves';
+import {
+  applyChanges,
+  type Assignment,
+  createMove,
+  isHandover,
+} from '../../domain/equipment/moves';
 import { MAX_NOTE_LENGTH, parseOptionalText } from '../../domain/textRules';
 import { insertRows } from '../insertRows';
 import type { Database } from '../schema';
@@ -36,7 +41,7 @@ async function writeAssignments(
 export function moveEquipment(context: DatabaseContext, input: MoveInput): Promise<MoveResult> {
   return runTransaction(context, async (context) => {
     const { database, clock, generateId } = context;
-    const { responsibleWorkerId: workerId, status } = input;
+    const workerId = input.responsibleWorkerId;
     const note = parseOptionalText(input.note, MAX_NOTE_LENGTH);
     const location =
       input.location && parseLocation(input.location, await listCurrentLocations(context));
@@ -50,9 +55,7 @@ export function moveEquipment(context: DatabaseContext, input: MoveInput): Promi
     }
     const getTarget = (item: ItemAssignment): ItemAssignment => ({
       id: item.id,
-      location: location ?? item.location,
-      responsibleWorkerId: workerId === undefined ? item.responsibleWorkerId : workerId,
-      status: status ?? item.status,
+      ...applyChanges(item, { ...input, location }),
     });
     const moves = items.flatMap((item) => {
       const target = getTarget(item);

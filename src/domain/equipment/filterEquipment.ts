@@ -14,6 +14,12 @@ export type EquipmentFilter = {
   onlyUnknownLocation?: boolean;
 };
 
+/** Returns whether `filter` restricts anything besides `query`. */
+export function hasFieldFilter(filter: EquipmentFilter): boolean {
+  const { workerId, location, status, onlyUnknownLocation = false } = filter;
+  return onlyUnknownLocation || [workerId, location, status].some((value) => value !== undefined);
+}
+
 export function filterEquipment(
   items: readonly EquipmentListItem[],
   { query = '', workerId, location, status, onlyUnknownLocation }: EquipmentFilter,

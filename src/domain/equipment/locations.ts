@@ -1,8 +1,10 @@
 import { groupBy } from '../collections';
 import { sumBy } from '../money';
 import type { Equipment } from '../records';
-import { getComparisonKey } from '../text';
+import { filterBySearch, getComparisonKey } from '../text';
 import { MAX_NAME_LENGTH, parseOptionalText } from '../textRules';
+
+const MAX_SUGGESTION_COUNT = 6;
 
 export type LocationUsage = { location: string; itemCount: number };
 
@@ -30,4 +32,13 @@ export function mergeLocations(usages: readonly LocationUsage[]): LocationUsage[
     const location = group[0]?.location;
     return location ? { location, itemCount: sumBy(group, (usage) => usage.itemCount) } : [];
   });
+}
+
+/** Partly typed `text` narrows the suggestions; a complete location keeps the others on offer. */
+export function suggestLocations(text: string, usages: readonly LocationUsage[]): string[] {
+  const locations = usages.map(({ location }) => location);
+  const topLocations = locations.slice(0, MAX_SUGGESTION_COUNT);
+  return topLocations.some((location) => isSameLocation(location, text))
+    ? topLocations
+    : filterBySearch(locations, text, (location) => [location]).slice(0, MAX_SUGGESTION_COUNT);
 }

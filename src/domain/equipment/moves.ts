@@ -12,6 +12,34 @@ export function isHandover(before: Assignment, after: Assignment): boolean {
   );
 }
 
+/** A field that `changes` omits keeps the value that it has in `item`. */
+export function applyChanges(item: Assignment, changes: Partial<Assignment>): Assignment {
+  const {
+    location = item.location,
+    responsibleWorkerId = item.responsibleWorkerId,
+    status = item.status,
+  } = changes;
+  return { location, responsibleWorkerId, status };
+}
+
+export function isChangedBy(item: Assignment, changes: Partial<Assignment>): boolean {
+  const target = applyChanges(item, changes);
+  return item.status !== target.status || isHandover(item, target);
+}
+
+/** Returns the values that all `items` share. A field in which they differ is undefined. */
+export function getCommonAssignment(items: readonly Assignment[]): Partial<Assignment> {
+  function getCommonValue<Key extends keyof Assignment>(key: Key): Assignment[Key] | undefined {
+    const value = items[0]?.[key];
+    return items.every((item) => item[key] === value) ? value : undefined;
+  }
+  return {
+    location: getCommonValue('location'),
+    responsibleWorkerId: getCommonValue('responsibleWorkerId'),
+    status: getCommonValue('status'),
+  };
+}
+
 export function createMove(
   item: Assignment & { id: string },
   target: Assignment,
