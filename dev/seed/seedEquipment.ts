@@ -49,6 +49,7 @@ export async function seedEquipment(context: SeedContext): Promise<void> {
       location,
       responsibleWorkerId: getWorkerId(workerIndex),
       status,
+      note: status === 'repair' ? 'Worn brushes, due back next week' : null,
     });
   }
 }

@@ -1,3 +1,75 @@
-export function EquipmentScreen(): never {
-  throw new Error('EquipmentScreen is not implemented');
+import { useLingui } from '@lingui/react/macro';
+import Drill from 'lucide-react-native/icons/drill';
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactNode, useMemo } from 'react';
+
+import { EquipmentBrowser } from './EquipmentBrowser';
+import { listEquipment } from '../../database/equipment/listEquipment';
+import type { DatabaseContext } from '../../database/transaction';
+import { listWorkers } from '../../database/workers/listWorkers';
+import type { Equipment, Worker } from '../../domain/records';
+import { useFormatter } from '../../i18n/FormatterProvider';
+import type { RouteProps } from '../../routes';
+import { Screen } from '../../ui/screen/Screen';
+import { EmptyState } from '../../ui/states/EmptyState';
+import { QueryFallback } from '../shared/QueryFallback';
+import { useDatabaseQuery } from '../shared/useDatabaseQuery';
+import { useWorkerDirectory } from '../shared/useWorkerDirectory';
+
+async function loadEquipment(
+  context: DatabaseContext,
+): Promise<{ items: Equipment[]; workers: Worker[] }> {
+  return { items: await listEquipment(context), workers: await listWorkers(context) };
+}
+
+export function EquipmentScreen({ navigation, route }: RouteProps<'Equipment'>): ReactNode {
+  const { t } = useLingui();
+  const { compareText } = useFormatter();
+  const query = useDatabaseQuery(loadEquipment);
+  const { sortedWorkers, getWorker } = useWorkerDirectory(query.data?.workers);
+  const items = query.data?.items;
+
+  const sortedItems = useMemo(
+    () =>
+      items
+        ?.map((item) => ({
+          ...item,
+          responsibleWorkerName:
+            item.responsibleWorkerId && getWorker(item.responsibleWorkerId).label,
+        }))
+        .sort(
+          (first, second) =>
+            compareText(first.name, second.name) || compareText(first.code, second.code),
+        ),
+    [items, getWorker, compareText],
+  );
+
+  const title = t`Equipment`;
+  if (!sortedItems) {
+    return <QueryFallback title={title} query={query} />;
+  }
+  const addAction = { label: t`Add item`, onPress: () => navigation.navigate('EquipmentForm', {}) };
+  if (sortedItems.length === 0) {
+    return (
+      <Screen title={title}>
+        <EmptyState
+          icon={Drill}
+          tone="warning"
+          title={t`No equipment yet`}
+          message={t`Keep track of where each tool is and who is responsible for it.`}
+          action={{ ...addAction, icon: Plus }}
+        />
+      </Screen>
+    );
+  }
+  const { workerId, isLocationUnknown } = route.params;
+  return (
+    <EquipmentBrowser
+      title={title}
+      items={sortedItems}
+      workers={sortedWorkers}
+      initialFilter={{ workerId, onlyUnknownLocation: isLocationUnknown }}
+      addAction={addAction}
+    />
+  );
 }
