@@ -63,7 +63,11 @@ export function createDateColumn<Row>(
   header: MessageDescriptor,
   getDate: (row: Row) => CalendarDate,
 ): Column<Row> {
-  return { header, headerAlign: 'right', getCell: (row) => createDateCell(getDate(row)) };
+  return {
+    header,
+    headerAlign: 'left',
+    getCell: (row) => ({ ...createDateCell(getDate(row)), align: 'left' }),
+  };
 }
 
 export function createNumberColumn<Row>(

@@ -17,7 +17,10 @@ function createDayCell(
   if (cell?.absence) {
     const { kind, dayTenths } = cell.absence;
     const mark = i18n._(ABSENCE_MARKS[kind]);
-    return { value: dayTenths < 10 ? `${mark} ${formatDecimal(dayTenths, 1)}` : mark };
+    return {
+      value: dayTenths < 10 ? `${mark} ${formatDecimal(dayTenths, 1)}` : mark,
+      align: 'right',
+    };
   }
   return cell?.workedMinutes ? createNumberCell(cell.workedMinutes, SCALES.hours) : null;
 }
