@@ -17,11 +17,23 @@ function createPaymentSteps(amountText: string, ...labels: string[]): Scene['ope
 }
 
 export const scenes: Scene[] = [
-  { name: 'payments', isMain: true, open: (app) => app.press(UNPAID_TASK) },
+  { name: 'payments-closed', isMain: true, open: (app) => app.press(UNPAID_TASK) },
   { name: 'payments-extreme', data: 'extreme', open: (app) => app.press(UNPAID_TASK) },
   { name: 'payments-menu', open: createPaymentSteps('1000', 'Amina Yusuf') },
-  { name: 'payments-overpaid', open: createPaymentSteps('1800') },
-  { name: 'payments-all-paid', open: (app) => app.press(UNPAID_TASK, 'Mark everyone paid') },
+  {
+    name: 'payments-overpaid',
+    async open(app) {
+      await createPaymentSteps('1800')(app);
+      await app.waitForText('Overpaid, owes');
+    },
+  },
+  {
+    name: 'payments-all-paid',
+    async open(app) {
+      await app.press(UNPAID_TASK, 'Mark everyone paid');
+      await app.waitForText('12 of 12');
+    },
+  },
   {
     name: 'payments-no-match',
     async open(app) {
@@ -39,6 +51,11 @@ export const scenes: Scene[] = [
   },
   { name: 'payment-form', open: (app) => typePayment(app, '1000') },
   { name: 'payment-form-invalid', open: createPaymentSteps('0') },
+  {
+    name: 'payslip-closed',
+    isMain: true,
+    open: (app) => app.press(UNPAID_TASK, 'Bohdan Koval', 'Payslip'),
+  },
   { name: 'payslip-partly-paid', open: createPaymentSteps('1000', 'Amina Yusuf', 'Payslip') },
   {
     name: 'payslip-carried-debt',
