@@ -2,7 +2,7 @@ import { type PeriodSummary, summarizePeriods } from './summarizePeriods';
 import { getToday } from '../../domain/clock';
 import { type DatabaseContext, runTransaction } from '../transaction';
 
-const CHART_PERIOD_COUNT = 6;
+export const CHART_PERIOD_COUNT = 6;
 
 /** Returns the periods of the earnings chart, oldest first, ending with the current one. */
 export function listChartPeriods(context: DatabaseContext): Promise<PeriodSummary[]> {

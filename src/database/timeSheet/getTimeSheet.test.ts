@@ -27,7 +27,7 @@ describe('getTimeSheet', () => {
       isEmployed: true,
       workedMinutes: 600,
       hasOvertime: true,
-      shiftIds: [first.id, second.id],
+      shifts: [expect.objectContaining(first), expect.objectContaining(second)],
       absence: null,
     });
   });

@@ -10,7 +10,7 @@ export type TimeSheetCell = {
   isEmployed: boolean;
   workedMinutes: number;
   hasOvertime: boolean;
-  shiftIds: string[];
+  shifts: ShiftWithOvertime[];
   absence: Pick<Absence, 'groupId' | 'kind' | 'dayTenths'> | null;
 };
 
@@ -49,7 +49,7 @@ function buildCells(
       isEmployed: findRateOn(rates, date) !== undefined,
       workedMinutes: sumBy(dateShifts, ({ workedMinutes }) => workedMinutes),
       hasOvertime: dateShifts.some(({ overtimeMinutes }) => overtimeMinutes > 0),
-      shiftIds: dateShifts.map(({ id }) => id),
+      shifts: dateShifts,
       absence: absencesByDate.get(date) ?? null,
     };
   });

@@ -1,4 +1,3 @@
-import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -11,16 +10,15 @@ import { ProgressBar } from '../../ui/ProgressBar';
 import { SummaryCard } from '../../ui/SummaryCard';
 import { SPACING } from '../../ui/theme';
 import { useToday } from '../shared/TodayProvider';
+import { useDaysLeftLabel } from '../shared/useDaysLeftLabel';
 
 export function PeriodSummary({ data }: { data: HomeData }): ReactNode {
   const { t } = useLingui();
   const { formatMoney, formatDate, formatDateRange } = useFormatter();
+  const formatDaysLeft = useDaysLeftLabel();
   const { period } = data;
   const dayCount = Math.max(0, getDayDifference(useToday(), period.endDate));
-  const remainingText =
-    dayCount === 0
-      ? t`Last day`
-      : t`${plural(dayCount, { one: '# day left', other: '# days left' })}`;
+  const remainingText = formatDaysLeft(dayCount);
   const endDate = formatDate(period.endDate);
   return (
     <SummaryCard

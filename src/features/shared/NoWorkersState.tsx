@@ -7,14 +7,15 @@ import type { ReactNode } from 'react';
 import { EmptyState, type EmptyStateProps } from '../../ui/states/EmptyState';
 
 export function NoWorkersState({
+  title,
   secondaryAction,
-}: Pick<EmptyStateProps, 'secondaryAction'>): ReactNode {
+}: Partial<Pick<EmptyStateProps, 'title' | 'secondaryAction'>>): ReactNode {
   const { t } = useLingui();
   const navigation = useNavigation();
   return (
     <EmptyState
       icon={Users}
-      title={t`No active workers`}
+      title={title ?? t`No active workers`}
       message={t`Add a worker to start logging work and pay.`}
       action={{
         label: t`Add worker`,

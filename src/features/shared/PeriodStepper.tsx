@@ -7,9 +7,18 @@ import type { PeriodPosition } from '../../database/periods/getPeriodPosition';
 import { addDays, type CalendarDate } from '../../domain/dates';
 import { Stepper } from '../../ui/Stepper';
 
-type PeriodStepperProps = { position: PeriodPosition; onSelectDate: (date: CalendarDate) => void };
+type PeriodStepperProps = {
+  position: PeriodPosition;
+  onSelectDate: (date: CalendarDate) => void;
+  /** False on the screen that the closed-period banner links to. */
+  hasBanner?: boolean;
+};
 
-export function PeriodStepper({ position, onSelectDate }: PeriodStepperProps): ReactNode {
+export function PeriodStepper({
+  position,
+  onSelectDate,
+  hasBanner = true,
+}: PeriodStepperProps): ReactNode {
   const { t } = useLingui();
   const formatPeriod = usePeriodLabel();
   const { period, hasPrevious, hasNext } = position;
@@ -28,7 +37,7 @@ export function PeriodStepper({ position, onSelectDate }: PeriodStepperProps): R
           onPress: () => onSelectDate(addDays(period.endDate, 1)),
         }}
       />
-      {period.status === 'closed' && <ClosedPeriodBanner periodId={period.id} />}
+      {hasBanner && period.status === 'closed' && <ClosedPeriodBanner periodId={period.id} />}
     </>
   );
 }
