@@ -20,7 +20,7 @@ export const ScrollHints = memo(function ScrollHints({
   const styles = useStyles();
   const maxOffset = layout.contentWidth - layout.viewportWidth;
   const startStyle = {
-    start: Math.max(0, layout.nameWidth - HINT_WIDTH / 2),
+    start: layout.nameWidth - HINT_WIDTH / 2,
     opacity: scrollX.interpolate({
       inputRange: [0, FADE_DISTANCE],
       outputRange: [0, 1],
@@ -28,7 +28,7 @@ export const ScrollHints = memo(function ScrollHints({
     }),
   };
   const endStyle = {
-    end: Math.max(0, layout.totalWidth - HINT_WIDTH / 2),
+    end: layout.totalWidth - HINT_WIDTH / 2,
     opacity: scrollX.interpolate({
       inputRange: [maxOffset - FADE_DISTANCE, maxOffset],
       outputRange: [1, 0],
