@@ -93,6 +93,8 @@ export const scenes: Scene[] = [
       await app.press('Workers', /^Alexandria/, 'More actions', 'Edit');
       await app.fill('Phone note', '+1 202 555 0147, after 6 PM or through her brother');
       await app.press('Save worker');
+      await app.waitForText('Worker saved');
+      await app.waitForText(/555 0147/);
     },
   },
   {
@@ -115,6 +117,7 @@ export const scenes: Scene[] = [
       await app.press('Hourly · $18.00');
       await app.fill('Rate per hour', '17');
       await app.press('Save rate');
+      await app.waitForText(/closed period/);
     },
   },
   {

@@ -5,9 +5,10 @@ import type { ReactNode } from 'react';
 import type { RateValues } from './useRateInput';
 import { PAY_TYPES } from '../../domain/records';
 import { PAY_TYPE_LABELS } from '../../i18n/labels';
-import { ChoiceField } from '../../ui/form/ChoiceField';
+import { FieldLayout } from '../../ui/form/FieldLayout';
 import { MoneyField } from '../../ui/form/MoneyField';
 import type { ParsedForm } from '../../ui/form/useParsedForm';
+import { SegmentedControl } from '../../ui/SegmentedControl';
 
 /** The `issueFields` of a form that writes a rate and has `startDate` as its only date. */
 export const START_DATE_ISSUE_FIELDS = {
@@ -30,12 +31,16 @@ export function RateFields({ fields }: Pick<ParsedForm<RateValues>, 'fields'>): 
   const payType = fields.payType.value;
   return (
     <>
-      <ChoiceField
-        field={fields.payType}
+      <FieldLayout
         label={t`Pay type`}
         hint={payType === 'piece' ? t`Paid at the price of each work type.` : undefined}
-        options={PAY_TYPES.map((value) => ({ value, label: t(PAY_TYPE_LABELS[value]) }))}
-      />
+      >
+        <SegmentedControl
+          value={payType}
+          onChange={fields.payType.setValue}
+          options={PAY_TYPES.map((value) => ({ value, label: t(PAY_TYPE_LABELS[value]) }))}
+        />
+      </FieldLayout>
       {payType !== 'piece' && (
         <MoneyField field={fields.baseRate} label={t(BASE_RATE_LABELS[payType])} />
       )}

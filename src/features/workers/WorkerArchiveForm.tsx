@@ -10,6 +10,7 @@ import type { EquipmentListItem } from '../../domain/equipment/filterEquipment';
 import type { WorkerProfile } from '../../domain/workers/workerProfile';
 import { useFormatter } from '../../i18n/FormatterProvider';
 import { Banner } from '../../ui/Banner';
+import { RowCard } from '../../ui/Card';
 import { SubmitButton } from '../../ui/form/SubmitButton';
 import { useScreenForm } from '../../ui/form/useScreenForm';
 import { GroupedList, type ListSection } from '../../ui/list/GroupedList';
@@ -37,6 +38,7 @@ export function WorkerArchiveForm({
   const saveArchive = useDatabaseMutation(archiveWorkers);
   const undoArchive = useDatabaseMutation(undoArchiveWorkers);
   const workerCount = workers.length;
+  const onlyWorker = workerCount === 1 && workers[0];
   const itemCount = equipment.length;
 
   // No `issueFields`: the list can scroll the date out of view, so its issues go above the button.
@@ -64,7 +66,7 @@ export function WorkerArchiveForm({
       header: { title: t`Equipment`, action: handOverAction },
       items: [...equipment].sort((first, second) => compareText(first.name, second.name)),
     },
-    { key: 'workers', header: { title: t`Workers` }, items: sortedWorkers },
+    { key: 'workers', header: { title: t`Workers` }, items: onlyWorker ? [] : sortedWorkers },
   ];
   const submitLabel = t`${plural(workerCount, { one: 'Archive # worker', other: 'Archive # workers' })}`;
   return (
@@ -77,6 +79,11 @@ export function WorkerArchiveForm({
       <GroupedList
         header={
           <>
+            {onlyWorker && (
+              <RowCard>
+                <WorkerRow worker={onlyWorker} />
+              </RowCard>
+            )}
             <DateField
               field={form.fields.endDate}
               label={t`Last working day`}

@@ -8,7 +8,7 @@ import type { Balance } from '../../domain/pay/balance';
 import type { Payslip } from '../../domain/pay/payroll';
 import { useFormatter } from '../../i18n/FormatterProvider';
 import { joinDetails } from '../../i18n/joinDetails';
-import { BALANCE_LABELS } from '../../i18n/payLabels';
+import { BALANCE_LABELS, PERIOD_STATUS_LABELS } from '../../i18n/payLabels';
 import { GroupedList } from '../../ui/list/GroupedList';
 import { ListRow } from '../../ui/list/ListRow';
 import { Sheet } from '../../ui/sheet/Sheet';
@@ -40,9 +40,7 @@ export function WorkerPayslipsSheet({ workerId, onClose }: WorkerPayslipsSheetPr
     return (
       <ListRow
         title={formatPeriod(period)}
-        subtitle={
-          period.status === 'open' ? t({ message: 'Open', context: 'period' }) : formatBalance(line)
-        }
+        subtitle={period.status === 'open' ? t(PERIOD_STATUS_LABELS.open) : formatBalance(line)}
         {...getNetValue(line.net)}
         hasChevron
         onPress={() => {
