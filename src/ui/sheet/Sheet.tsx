@@ -102,7 +102,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopEndRadius: RADII.summaryCard,
     backgroundColor: colors.background,
   },
-  fullHeight: { flex: 1 },
+  fullHeight: { flexGrow: 1, flexBasis: 0 },
   header: { flexDirection: 'row', alignItems: 'center', marginEnd: -SPACING.sm },
   title: { flex: 1, paddingStart: SPACING.xs },
   content: { gap: SPACING.md },
