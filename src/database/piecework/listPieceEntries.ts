@@ -11,15 +11,14 @@ import type { DatabaseContext } from '../transaction';
 
 export type PieceEntryListItem = PieceEntry & WorkerColumns & { workTypeName: string; unit: Unit };
 
-/** `nextOffset` is null on the last page. */
-export type PieceEntryPage = { entries: PieceEntryListItem[]; nextOffset: number | null };
+export type PieceEntryList = { entries: PieceEntryListItem[]; hasMore: boolean };
 
-const DEFAULT_PAGE_SIZE = 100;
+export const DEFAULT_ENTRY_LIMIT = 100;
 
 export function selectPieceEntries(
   { database }: DatabaseContext,
   filter: EntryFilter,
-  page?: { offset: number; limit: number },
+  limit?: number,
 ): Promise<PieceEntryListItem[]> {
   const query = database
     .selectFrom('pieceEntry')
@@ -31,21 +30,14 @@ export function selectPieceEntries(
     .orderBy('pieceEntry.date', 'desc')
     .orderBy('pieceEntry.createdAt', 'desc')
     .orderBy(sql`pieceEntry.rowid`, 'desc');
-  return (page ? query.limit(page.limit).offset(page.offset) : query).execute();
+  return (limit === undefined ? query : query.limit(limit)).execute();
 }
 
-/** Returns one page of the period's entries, newest first. */
+/** Returns the period's newest `limit` entries, newest first. */
 export async function listPieceEntries(
   context: DatabaseContext,
-  {
-    periodId,
-    offset = 0,
-    limit = DEFAULT_PAGE_SIZE,
-  }: { periodId: string; offset?: number; limit?: number },
-): Promise<PieceEntryPage> {
-  const entries = await selectPieceEntries(context, { periodId }, { offset, limit: limit + 1 });
-  return {
-    entries: entries.slice(0, limit),
-    nextOffset: entries.length > limit ? offset + limit : null,
-  };
+  { periodId, limit = DEFAULT_ENTRY_LIMIT }: { periodId: string; limit?: number },
+): Promise<PieceEntryList> {
+  const entries = await selectPieceEntries(context, { periodId }, limit + 1);
+  return { entries: entries.slice(0, limit), hasMore: entries.length > limit };
 }
