@@ -1,3 +1,48 @@
-export function PieceEntryFormScreen(): never {
-  throw new Error('PieceEntryFormScreen is not implemented');
+import { useLingui } from '@lingui/react/macro';
+import type { ReactNode } from 'react';
+
+import { PieceEntryForm, type PieceEntryFormData } from './PieceEntryForm';
+import { getLastWorkType } from '../../database/piecework/getLastWorkType';
+import { getPieceEntry } from '../../database/piecework/getPieceEntry';
+import type { DatabaseContext } from '../../database/transaction';
+import { listWorkers } from '../../database/workers/listWorkers';
+import { listWorkTypes } from '../../database/workTypes/listWorkTypes';
+import type { RouteParams, RouteProps } from '../../routes';
+import { Screen } from '../../ui/screen/Screen';
+import { NoWorkersState } from '../shared/NoWorkersState';
+import { QueryFallback } from '../shared/QueryFallback';
+import { useDatabaseQuery } from '../shared/useDatabaseQuery';
+import { findOnlyActiveWorkerId } from '../shared/WorkerField';
+
+async function loadPieceEntryForm(
+  context: DatabaseContext,
+  params: RouteParams['PieceEntryForm'],
+): Promise<PieceEntryFormData> {
+  const workers = await listWorkers(context);
+  const entry = params.pieceEntryId ? await getPieceEntry(context, params.pieceEntryId) : null;
+  const workerId = entry?.workerId ?? params.workerId ?? findOnlyActiveWorkerId(workers);
+  const workTypes = (await listWorkTypes(context)).filter(
+    ({ id, archivedAt }) => archivedAt === null || id === entry?.workTypeId,
+  );
+  const workType =
+    workTypes.find(({ id }) => id === entry?.workTypeId) ??
+    (await getLastWorkType(context, workerId));
+  return { workers, workTypes, entry, workerId, workType, date: entry?.date ?? params.date };
+}
+
+export function PieceEntryFormScreen({ route }: RouteProps<'PieceEntryForm'>): ReactNode {
+  const { t } = useLingui();
+  const query = useDatabaseQuery(loadPieceEntryForm, route.params);
+  const title = route.params.pieceEntryId ? t`Edit piecework` : t`New piecework`;
+  if (!query.data) {
+    return <QueryFallback title={title} isForm query={query} />;
+  }
+  if (!query.data.workerId && query.data.workers.every(({ archivedAt }) => archivedAt !== null)) {
+    return (
+      <Screen title={title} isForm>
+        <NoWorkersState />
+      </Screen>
+    );
+  }
+  return <PieceEntryForm title={title} {...query.data} />;
 }

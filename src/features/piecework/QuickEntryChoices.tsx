@@ -1,0 +1,128 @@
+import { useLingui } from '@lingui/react/macro';
+import { memo, type ReactNode, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { FixedChoiceCard } from './FixedChoiceCard';
+import { QuickEntryChips } from './QuickEntryChips';
+import type { QuickEntryAction, QuickEntryMode, Selection } from './quickEntryState';
+import { useIsCompact } from './useIsCompact';
+import { WorkerGrid } from './WorkerGrid';
+import { WorkTypeGrid } from './WorkTypeGrid';
+import { WorkTypePicker } from './WorkTypePicker';
+import type { Worker, WorkType } from '../../domain/records';
+import { SearchField } from '../../ui/SearchField';
+import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme';
+import { ClosedDateBanner } from '../shared/ClosedPeriodBanner';
+import { useToday } from '../shared/TodayProvider';
+import type { Labeled } from '../shared/useWorkerDirectory';
+import { WorkerPicker } from '../shared/WorkerPicker';
+
+type QuickEntryChoicesProps = {
+  selection: Selection;
+  workers: readonly Labeled<Worker>[];
+  workTypes: readonly WorkType[];
+  dispatch: (action: QuickEntryAction) => void;
+  /** Null while the search is closed. */
+  searchText: string | null;
+  onSearchTextChange: (searchText: string | null) => void;
+};
+
+/** Everything above the keypad. Memoized, so that a typed digit does not render the grid. */
+export const QuickEntryChoices = memo(function QuickEntryChoices({
+  selection,
+  workers,
+  workTypes,
+  dispatch,
+  searchText,
+  onSearchTextChange,
+}: QuickEntryChoicesProps): ReactNode {
+  const { t } = useLingui();
+  const today = useToday();
+  const isCompact = useIsCompact();
+  const [pickerMode, setPickerMode] = useState<QuickEntryMode | null>(null);
+  const activeWorkers = workers.filter(({ archivedAt }) => archivedAt === null);
+  const isCrewMode = selection.mode === 'crew';
+  const date = selection.date ?? today;
+
+  function updateSelection(changes: Partial<Selection>): void {
+    dispatch({ type: 'select', changes });
+    onSearchTextChange(null);
+    Keyboard.dismiss();
+  }
+
+  function switchMode(mode: QuickEntryMode): void {
+    const fixedChoice = mode === 'crew' ? selection.workType : selection.workerId;
+    if (fixedChoice) {
+      updateSelection({ ...selection, mode });
+    } else {
+      setPickerMode(mode);
+    }
+  }
+
+  const card = (
+    <FixedChoiceCard
+      worker={isCrewMode ? undefined : workers.find(({ id }) => id === selection.workerId)}
+      workType={selection.workType}
+      date={date}
+      onPress={() => setPickerMode(selection.mode)}
+    />
+  );
+  const gridProps = {
+    selection,
+    date,
+    searchText,
+    header: searchText === null && (
+      <>
+        <QuickEntryChips
+          leading={isCompact && card}
+          date={date}
+          mode={selection.mode}
+          onDateChange={(date) => dispatch({ type: 'setDate', date: date === today ? null : date })}
+          onModeChange={switchMode}
+        />
+        <ClosedDateBanner date={date} />
+      </>
+    ),
+    onClearSearch: () => onSearchTextChange(''),
+    onSelect: updateSelection,
+  };
+  return (
+    <View style={styles.container}>
+      {searchText === null && !isCompact && card}
+      {searchText !== null && (
+        <SearchField
+          label={isCrewMode ? t`Name or worker number` : t`Search work types`}
+          value={searchText}
+          onChange={onSearchTextChange}
+          autoFocus
+        />
+      )}
+      {isCrewMode ? (
+        <WorkerGrid {...gridProps} workers={activeWorkers} />
+      ) : (
+        <WorkTypeGrid key={selection.workerId} {...gridProps} />
+      )}
+      {pickerMode === 'crew' && (
+        <WorkTypePicker
+          workTypes={workTypes}
+          selectedId={selection.workType?.id}
+          onSelect={(workType) => updateSelection({ mode: 'crew', workType })}
+          onClose={() => setPickerMode(null)}
+        />
+      )}
+      {pickerMode === 'worker' && (
+        <WorkerPicker
+          title={t`Choose a worker`}
+          workers={activeWorkers}
+          selectedId={selection.workerId}
+          onSelect={(workerId) => updateSelection({ mode: 'worker', workerId })}
+          onClose={() => setPickerMode(null)}
+        />
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  container: { flex: 1, minHeight: 2 * MIN_TOUCH_SIZE, gap: SPACING.xs },
+});
