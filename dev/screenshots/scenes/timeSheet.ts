@@ -23,11 +23,11 @@ export const scenes: Scene[] = [
     name: 'time-sheet-shift-choice',
     data: 'crewOf14',
     async open(app) {
-      await app.press('Time sheet', /^Bohdan Koval has no shift on Friday, Jan 15/);
+      await app.press('Time sheet', 'Bohdan Koval has no shift on Friday, Jan 15');
       await app.pickDate('Date', '2027-01-14');
       await app.pickTime('Start', '20:00');
       await app.pickTime('End', '23:00');
-      await app.press('Save shift', /^Bohdan Koval worked .* Jan 14/);
+      await app.press('Save shift', 'Bohdan Koval worked 10.00 h on Thursday, Jan 14');
     },
   },
   {

@@ -56,6 +56,15 @@ describe('Period detail', () => {
     expect(screen.getAllByLabelText(/, Base /)[0]).toHaveTextContent('Bohdan K.');
   });
 
+  it("opens a row's payslip", async () => {
+    const user = await openJanuary(await createDatabaseWithDebtor());
+
+    await user.press('Bohdan Koval');
+
+    expect(screen.getByText('Bohdan Koval')).toBeVisible();
+    expect(screen.getByLabelText('Share text')).toBeVisible();
+  });
+
   it('says that an early close pays salaries in full', async () => {
     const { context } = await createSalaryFixture();
     const user = await openJanuary(context);

@@ -81,6 +81,25 @@ describe('Time sheet', () => {
     ).toHaveTextContent('S½');
   });
 
+  it('opens the absence of a cell for editing', async () => {
+    const { context, workerId } = await createSalaryFixture();
+    await insertAbsence(context, { workerId, reason: 'Missed the bus' });
+    const user = await openTimeSheet(context);
+
+    await user.press(/^Amina Yusuf was absent/);
+
+    expect(screen.getByDisplayValue('Missed the bus')).toBeVisible();
+  });
+
+  it('opens Worker detail from a name', async () => {
+    const { context } = await createSalaryFixture({ role: 'Mason' });
+    const user = await openTimeSheet(context);
+
+    await user.press('Amina Yusuf');
+
+    expect(screen.getByText(/Mason/)).toBeVisible();
+  });
+
   it('opens scrolled to today', async () => {
     await openTimeSheet(await createDatabaseWithCrew(1));
 
