@@ -111,6 +111,19 @@ describe('Worker archive', () => {
     expect(screen.getByText('1 item has not been handed over.')).toBeVisible();
     expect(screen.getByText('Rotary hammer')).toBeVisible();
   });
+
+  it('hands over the assigned equipment, then returns to archive the worker', async () => {
+    const context = await createTestDatabase();
+    const worker = await insertWorker(context);
+    const recipient = await insertWorker(context, { name: 'Hugo Pereira' });
+    await saveTestEquipment(context, { responsibleWorkerId: worker.id });
+    const user = await openArchive(context);
+
+    await user.press('Hand over all', 'Responsible worker', 'Hugo Pereira', 'Save move');
+    await user.press('Archive 1 worker');
+
+    expect(await listColumn(context, 'equipment', 'responsibleWorkerId')).toEqual([recipient.id]);
+  });
 });
 
 describe('Worker restore', () => {
