@@ -2,6 +2,7 @@ import type { AppDriver } from '../../automation/createAppDriver';
 import type { Scene } from '../scene';
 
 const UNPAID_TASK = /not paid yet/;
+const OPEN_PERIOD_PAYMENTS = ['Payroll journal', /^Jan 1 – 31/, 'Payments'];
 
 async function typePayment(app: AppDriver, amountText: string): Promise<void> {
   await app.press(UNPAID_TASK, 'Amina Yusuf', 'Pay a part');
@@ -18,6 +19,7 @@ function createPaymentSteps(amountText: string, ...labels: string[]): Scene['ope
 
 export const scenes: Scene[] = [
   { name: 'payments-closed', isMain: true, open: (app) => app.press(UNPAID_TASK) },
+  { name: 'payments-open', data: 'crewOf80', open: (app) => app.press(...OPEN_PERIOD_PAYMENTS) },
   { name: 'payments-extreme', data: 'extreme', open: (app) => app.press(UNPAID_TASK) },
   { name: 'payments-menu', open: createPaymentSteps('1000', 'Amina Yusuf') },
   {
@@ -70,6 +72,11 @@ export const scenes: Scene[] = [
     name: 'payslip-text',
     open: (app) => app.press(UNPAID_TASK, 'Bohdan Koval', 'Payslip', 'Share text'),
   },
+  {
+    name: 'payslip-draft-owes',
+    open: (app) => app.press(...OPEN_PERIOD_PAYMENTS, 'Emeka Obi', 'Payslip'),
+  },
+  { name: 'export-year', open: (app) => app.press('Payroll journal', 'Export') },
   { name: 'export-period', open: (app) => app.press(UNPAID_TASK, 'Export') },
   {
     name: 'export-failure',

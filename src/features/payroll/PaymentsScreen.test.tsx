@@ -65,6 +65,16 @@ describe('Payments', () => {
     expect(screen.getByText('Paid $2,650.00 to 2 workers')).toBeVisible();
   });
 
+  it('asks before it marks everyone paid in an open period', async () => {
+    const fixture = await createSalaryFixture();
+    const user = await renderApp(fixture.context);
+    await user.press('Payroll journal', /^Jan 1 – 31/, 'Payments');
+
+    await user.press('Mark everyone paid', 'Mark paid');
+
+    expect(await listLineAmounts(fixture, 'paidAmount')).toEqual([165_000]);
+  });
+
   it('undoes only the latest payments', async () => {
     const fixture = await createCrewFixture();
     const user = await openPayments(fixture);

@@ -21,6 +21,14 @@ describe('Export menu', () => {
     expect(user.tapCount).toBe(3);
   });
 
+  it("shares a year's workbook from the journal in three taps from Home", async () => {
+    const user = await renderApp((await createClosedSalaryFixture()).context);
+
+    await user.press('Payroll journal', 'Export', 'Workbook for 2027');
+
+    expect(listSharedNames(user)).toEqual(['Payroll Jan 1 – 31, 2027.xlsx']);
+  });
+
   it('shows progress while a PDF is printing', async () => {
     const user = await openPeriodExports();
     user.services.printing.printToPdf = () => new Promise(() => {});
