@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ShiftTimesSheet } from './ShiftTimesSheet';
 import type { ShiftBatchForm } from './useShiftBatchForm';
+import { useFormatter } from '../../i18n/FormatterProvider';
 import { Columns } from '../../ui/Columns';
 import { FieldLayout } from '../../ui/form/FieldLayout';
 import { SelectBox } from '../../ui/form/SelectBox';
@@ -16,6 +17,7 @@ import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme';
 /** A worker with other times, such as a night guard, keeps them until "Same for all" is pressed. */
 export function CrewTimeFields({ form }: { form: ShiftBatchForm }): ReactNode {
   const { t } = useLingui();
+  const { uses24HourClock } = useFormatter();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { rows, crewTimes, setCrewTimes, editWorkers } = form;
   const minutes = crewTimes.breakMinutes;
@@ -23,7 +25,7 @@ export function CrewTimeFields({ form }: { form: ShiftBatchForm }): ReactNode {
   const ownTimesCount = rows.filter((row) => row.choice === 'shift' && row.hasOwnTimes).length;
   return (
     <View style={styles.container}>
-      <Columns minColumnWidth={104}>
+      <Columns minColumnWidth={uses24HourClock ? 88 : 104}>
         <TimeInput
           label={t`Start`}
           value={crewTimes.startMinute}
@@ -84,5 +86,5 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: SPACING.xs,
   },
-  noteText: { flexGrow: 1, flexShrink: 1 },
+  noteText: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACING.xs },
 });
