@@ -6,8 +6,7 @@ import { ADJUSTMENT_TEXTS } from './adjustmentTexts';
 import { CarriedDebtDetail } from './CarriedDebtDetail';
 import { type AdjustmentFormData, loadAdjustmentForm } from './loadAdjustmentForm';
 import type { RouteProps } from '../../routes';
-import { Screen } from '../../ui/screen/Screen';
-import { NoWorkersState } from '../shared/NoWorkersState';
+import { hasSelectableWorker, NoWorkersFormScreen } from '../shared/NoWorkersFormScreen';
 import { QueryFallback } from '../shared/QueryFallback';
 import { useDatabaseQuery } from '../shared/useDatabaseQuery';
 
@@ -31,12 +30,8 @@ export function AdjustmentFormScreen({ route }: RouteProps<'AdjustmentForm'>): R
   if (!query.data) {
     return <QueryFallback title={title} isForm query={query} />;
   }
-  if (!query.data.workerId && query.data.workers.every(({ archivedAt }) => archivedAt !== null)) {
-    return (
-      <Screen title={title} isForm>
-        <NoWorkersState />
-      </Screen>
-    );
+  if (!hasSelectableWorker(query.data)) {
+    return <NoWorkersFormScreen title={title} />;
   }
   return <AdjustmentEditor initialData={query.data} />;
 }

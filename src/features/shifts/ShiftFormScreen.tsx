@@ -6,8 +6,7 @@ import { getLastShift, getShift } from '../../database/shifts/getShift';
 import type { DatabaseContext } from '../../database/transaction';
 import { listWorkers } from '../../database/workers/listWorkers';
 import type { RouteParams, RouteProps } from '../../routes';
-import { Screen } from '../../ui/screen/Screen';
-import { NoWorkersState } from '../shared/NoWorkersState';
+import { hasSelectableWorker, NoWorkersFormScreen } from '../shared/NoWorkersFormScreen';
 import { QueryFallback } from '../shared/QueryFallback';
 import { useDatabaseQuery } from '../shared/useDatabaseQuery';
 import { findOnlyActiveWorkerId } from '../shared/WorkerField';
@@ -30,12 +29,8 @@ export function ShiftFormScreen({ route }: RouteProps<'ShiftForm'>): ReactNode {
   if (!query.data) {
     return <QueryFallback title={title} isForm query={query} />;
   }
-  if (!query.data.workerId && query.data.workers.every(({ archivedAt }) => archivedAt !== null)) {
-    return (
-      <Screen title={title} isForm>
-        <NoWorkersState />
-      </Screen>
-    );
+  if (!hasSelectableWorker(query.data)) {
+    return <NoWorkersFormScreen title={title} />;
   }
   return <ShiftForm title={title} {...query.data} />;
 }
