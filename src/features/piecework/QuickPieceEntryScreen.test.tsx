@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createTestDatabase } from '../../../test/support/createTestDatabase';
 import {
@@ -6,43 +6,13 @@ import {
   insertWorker,
   insertWorkType,
 } from '../../../test/support/insertRecords';
+import {
+  ADD_BUTTON,
+  createCrew,
+  listStoredEntries,
+  openQuickEntry,
+} from '../../../test/support/quickPieceEntry';
 import { renderApp } from '../../../test/support/renderApp';
-
-const ADD_BUTTON = /^Add for/;
-
-async function createCrew(options) {
-  const context = await createTestDatabase(options);
-  const { id: workerId } = await insertWorker(context);
-  await insertWorker(context, { name: 'Hugo Pereira' });
-  const { id: workTypeId } = await insertWorkType(context);
-  return { context, workerId, workTypeId };
-}
-
-async function openQuickEntry(context) {
-  const user = await renderApp(context);
-  await user.press('Piecework', 'Tally');
-  return user;
-}
-
-/** Fires every press before any render or save can run. */
-function pressWithoutRender(...labels) {
-  const controls = labels.map((label) => screen.getByLabelText(label));
-  act(() => controls.forEach((control) => fireEvent.press(control)));
-}
-
-async function listStoredEntries({ database }) {
-  const rows = await database
-    .selectFrom('pieceEntry')
-    .innerJoin('worker', 'worker.id', 'workerId')
-    .select(['number', 'quantityThousandths'])
-    .orderBy('number')
-    .orderBy('quantityThousandths')
-    .execute();
-  return rows.map(({ number, quantityThousandths }) => `#${number}: ${quantityThousandths / 1000}`);
-}
-
-const failInserts = ({ device }) =>
-  device.faults.failWhen((operation) => operation.includes('insert into'));
 
 const listTileLabels = () =>
   screen.getAllByRole('radio').map(({ props }) => props.accessibilityLabel);
@@ -80,85 +50,6 @@ describe('Quick piece entry with a fixed work type', () => {
     await user.press('Amina Yusuf', '3', ADD_BUTTON, 'Hugo Pereira', '4', ADD_BUTTON, 'Undo');
 
     expect(await listStoredEntries(context)).toEqual(['#1: 3']);
-  });
-
-  it('saves each entry of a burst once, despite double taps on Add', async () => {
-    const { context } = await createCrew();
-    const user = await openQuickEntry(context);
-    const addButton = 'Choose a worker';
-
-    pressWithoutRender(
-      /^Amina/,
-      '1',
-      '2',
-      addButton,
-      addButton,
-      /^Hugo/,
-      '9',
-      addButton,
-      addButton,
-      '7',
-    );
-    await user.waitUntilIdle();
-
-    expect(await listStoredEntries(context)).toEqual(['#1: 12', '#2: 9']);
-    expect(screen.getByLabelText('Quantity, 7 m², $24.50')).toBeVisible();
-  });
-
-  it('does not credit the previous worker when none is chosen', async () => {
-    const { context } = await createCrew();
-    const user = await openQuickEntry(context);
-
-    await user.press('Amina Yusuf', '3', ADD_BUTTON, '4', 'Choose a worker');
-
-    expect(await listStoredEntries(context)).toEqual(['#1: 3']);
-  });
-
-  it('keeps the digits of a failed save', async () => {
-    const { context } = await createCrew();
-    const user = await openQuickEntry(context);
-    failInserts(context);
-
-    await user.press('Amina Yusuf', ...'12', ADD_BUTTON);
-
-    expect(screen.getByRole('alert')).toHaveTextContent(/Could not save — storage full or busy/);
-    expect(screen.getByLabelText('Quantity, 12 m², $42.00')).toBeVisible();
-  });
-
-  it('retries a failed entry once, for its own worker, after a later entry', async () => {
-    const { context } = await createCrew();
-    const user = await openQuickEntry(context);
-    failInserts(context);
-    await user.press('Amina Yusuf', ...'12', ADD_BUTTON);
-    context.device.faults.reset();
-
-    await user.press('Hugo Pereira', '8', ADD_BUTTON);
-    pressWithoutRender('Retry', 'Retry');
-    await user.waitUntilIdle();
-
-    expect(await listStoredEntries(context)).toEqual(['#1: 12', '#2: 8']);
-  });
-
-  it('keeps every entry of a burst that fails, and the digits typed after it', async () => {
-    const { context } = await createCrew();
-    const user = await openQuickEntry(context);
-    failInserts(context);
-    pressWithoutRender(
-      /^Amina/,
-      '5',
-      'Choose a worker',
-      /^Hugo/,
-      '6',
-      'Choose a worker',
-      /^Hugo/,
-      '7',
-    );
-    await user.waitUntilIdle();
-    context.device.faults.reset();
-
-    await user.press('Retry', 'Retry', ADD_BUTTON);
-
-    expect(await listStoredEntries(context)).toEqual(['#1: 5', '#2: 6', '#2: 7']);
   });
 
   it('saves an outlier after confirmation', async () => {
