@@ -9,7 +9,7 @@ import { type ReactNode, useState } from 'react';
 
 import { EquipmentFilters } from './EquipmentFilters';
 import { EquipmentList } from './EquipmentList';
-import { useItemSelection } from './useItemSelection';
+import type { ItemSelection } from './useItemSelection';
 import type { EquipmentFilter, EquipmentListItem } from '../../domain/equipment/filterEquipment';
 import type { Worker } from '../../domain/records';
 import { Button } from '../../ui/Button';
@@ -25,6 +25,7 @@ type EquipmentBrowserProps = {
   items: readonly EquipmentListItem[];
   workers: readonly Labeled<Worker>[];
   initialFilter: EquipmentFilter;
+  selection: ItemSelection;
   addAction: Action;
 };
 
@@ -34,13 +35,13 @@ export function EquipmentBrowser({
   items,
   workers,
   initialFilter,
+  selection,
   addAction,
 }: EquipmentBrowserProps): ReactNode {
   const { t } = useLingui();
   const navigation = useNavigation();
   const shareEquipmentList = useShareEquipmentList();
   const [filter, setFilter] = useState(initialFilter);
-  const selection = useItemSelection(items);
   const menu = useMenu(title, [
     {
       label: t`Select items`,

@@ -4,6 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useMemo } from 'react';
 
 import { EquipmentBrowser } from './EquipmentBrowser';
+import { useItemSelection } from './useItemSelection';
 import { listEquipment } from '../../database/equipment/listEquipment';
 import type { DatabaseContext } from '../../database/transaction';
 import { listWorkers } from '../../database/workers/listWorkers';
@@ -28,6 +29,7 @@ export function EquipmentScreen({ navigation, route }: RouteProps<'Equipment'>):
   const query = useDatabaseQuery(loadEquipment);
   const { sortedWorkers, getWorker } = useWorkerDirectory(query.data?.workers);
   const items = query.data?.items;
+  const selection = useItemSelection(items);
 
   const sortedItems = useMemo(
     () =>
@@ -69,6 +71,7 @@ export function EquipmentScreen({ navigation, route }: RouteProps<'Equipment'>):
       items={sortedItems}
       workers={sortedWorkers}
       initialFilter={{ workerId, onlyUnknownLocation: isLocationUnknown }}
+      selection={selection}
       addAction={addAction}
     />
   );

@@ -15,11 +15,11 @@ export type ItemSelection = {
  * The selection lasts until `items` changes, so a saved move ends it and a canceled one keeps it.
  * Back exits selection mode before it leaves the screen.
  */
-export function useItemSelection(items: readonly Equipment[]): ItemSelection {
+export function useItemSelection(items: readonly Equipment[] | undefined): ItemSelection {
   const [selection, setSelection] = useState<{ items: typeof items; ids: Set<string> } | null>(
     null,
   );
-  const selectedIds = selection?.items === items ? selection.ids : null;
+  const selectedIds = selection && selection.items === items ? selection.ids : null;
   const exitSelection = (): void => setSelection(null);
   usePreventRemove(selectedIds !== null, exitSelection);
 
