@@ -1,4 +1,8 @@
-import { DefaultTheme, NavigationContainer, type NavigationState } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import {
   createNativeStackNavigator,
   type NativeStackNavigationOptions,
@@ -62,6 +66,7 @@ const SCREEN_OPTIONS: NativeStackNavigationOptions = {
 };
 
 export function Navigation(): ReactNode {
+  const navigationRef = useNavigationContainerRef();
   const { crashReporter } = useServices();
   const { background, border, primary, text } = useColors();
   const theme = {
@@ -70,8 +75,8 @@ export function Navigation(): ReactNode {
     colors: { ...DefaultTheme.colors, background, border, primary, text, card: background },
   };
 
-  function recordScreen(state: NavigationState | undefined): void {
-    const route = state?.routes[state.index];
+  function recordScreen(): void {
+    const route = navigationRef.getCurrentRoute();
     if (route) {
       crashReporter.recordScreen(route.name);
     }
@@ -79,8 +84,10 @@ export function Navigation(): ReactNode {
 
   return (
     <NavigationContainer
+      ref={navigationRef}
       theme={theme}
       documentTitle={{ enabled: false }}
+      onReady={recordScreen}
       onStateChange={recordScreen}
     >
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>

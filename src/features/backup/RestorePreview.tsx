@@ -15,8 +15,8 @@ import { IconTile } from '../../ui/IconTile';
 import { ListRow } from '../../ui/list/ListRow';
 import { Screen } from '../../ui/screen/Screen';
 import { TextButton } from '../../ui/TextButton';
-import { useConfirm } from '../../ui/useConfirm';
 import { BackupRow } from '../shared/BackupRow';
+import { useConfirmRestore } from '../shared/useConfirmRestore';
 import { useFeedback } from '../shared/useFeedback';
 
 type RestorePreviewProps = {
@@ -39,19 +39,11 @@ export function RestorePreview({
   const { formatDate } = useFormatter();
   const { clock } = useServices();
   const { runAction } = useFeedback();
-  const confirm = useConfirm();
+  const confirmRestore = useConfirmRestore();
   const date = formatDate(getLocalDate(clock, summary.createdAt), 'withYear');
 
-  async function confirmRestore(): Promise<void> {
-    const isConfirmed =
-      !replacesRecords ||
-      (await confirm({
-        title: t`Replace everything on this phone?`,
-        message: t`Anything that is not in the backup from ${date} will be lost. This cannot be undone.`,
-        confirmLabel: t`Replace`,
-        isDestructive: true,
-      }));
-    if (isConfirmed) {
+  async function restoreIfConfirmed(): Promise<void> {
+    if (!replacesRecords || (await confirmRestore(summary))) {
       await onRestore();
     }
   }
@@ -63,7 +55,7 @@ export function RestorePreview({
         <Button
           label={t`Restore this backup`}
           icon={Download}
-          onPress={() => runAction(confirmRestore)}
+          onPress={() => runAction(restoreIfConfirmed)}
         />
       }
     >

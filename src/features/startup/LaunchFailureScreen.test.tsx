@@ -2,12 +2,19 @@ import { screen } from '@testing-library/react-native';
 
 import { renderApp } from '../../../test/support/renderApp';
 import { runWithMigration } from '../../../test/support/runWithMigration';
-import { createPopulatedDatabase } from '../../../test/support/storage';
+import { createPopulatedDatabase, exportBackupBytes } from '../../../test/support/storage';
 
 async function launchWithFailingMigration() {
   const context = await createPopulatedDatabase('Amina Yusuf');
   const statements = ["update worker set name = 'Changed'", 'select * from missingTable'];
   return runWithMigration(statements, () => renderApp(context));
+}
+
+async function launchWithCorruptedDatabase() {
+  const context = await createPopulatedDatabase('Amina Yusuf');
+  const backupBytes = await exportBackupBytes(context);
+  await context.database.schema.dropTable('settings').execute();
+  return { user: await renderApp(context), backupBytes };
 }
 
 describe('Launch failure screen', () => {
@@ -23,6 +30,24 @@ describe('Launch failure screen', () => {
     await user.press('Retry', 'Workers');
 
     expect(screen.getByText('Amina Yusuf')).toBeVisible();
+  });
+
+  it('restores a backup over a corrupted database', async () => {
+    const { user, backupBytes } = await launchWithCorruptedDatabase();
+    user.services.filePicker.selectedBytes = backupBytes;
+
+    await user.press('Restore a backup', 'Replace', 'Workers');
+
+    expect(screen.getByText('Amina Yusuf')).toBeVisible();
+  });
+
+  it('shows why a chosen file cannot be restored', async () => {
+    const { user, backupBytes } = await launchWithCorruptedDatabase();
+    user.services.filePicker.selectedBytes = backupBytes.slice(0, 200);
+
+    await user.press('Restore a backup');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(/incomplete/);
   });
 
   it('asks for an update when a newer version wrote the database', async () => {

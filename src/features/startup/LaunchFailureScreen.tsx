@@ -1,23 +1,53 @@
 import { useLingui } from '@lingui/react/macro';
 import Database from 'lucide-react-native/icons/database';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { ValidationError } from '../../domain/ValidationError';
-import { describeIssue } from '../../i18n/errors/describeError';
+import { describeError, describeIssue } from '../../i18n/errors/describeError';
 import { useFormatter } from '../../i18n/FormatterProvider';
+import { useServices } from '../../services/ServicesContext';
+import { applyRestore } from '../../storage/backup/applyRestore';
+import { inspectBackup } from '../../storage/backup/inspectBackup';
+import { Banner } from '../../ui/Banner';
 import { StandaloneScreen } from '../../ui/screen/StandaloneScreen';
+import { BusyState } from '../../ui/states/BusyState';
 import { EmptyState } from '../../ui/states/EmptyState';
+import { useConfirmRestore } from '../shared/useConfirmRestore';
 
-export function LaunchFailureScreen({
-  error,
-  onRetry,
-}: {
-  error: unknown;
-  onRetry: () => void;
-}): ReactNode {
+type LaunchFailureScreenProps = { error: unknown; onRetry: () => void };
+
+export function LaunchFailureScreen({ error, onRetry }: LaunchFailureScreenProps): ReactNode {
   const { t } = useLingui();
   const formatter = useFormatter();
+  const services = useServices();
+  const confirmRestore = useConfirmRestore();
+  const [isRestoring, setIsRestoring] = useState(false);
+  const [restoreError, setRestoreError] = useState<unknown>(null);
+
+  // The Restore screen needs an open database, which a corrupted one cannot provide.
+  async function restoreBackup(): Promise<void> {
+    setIsRestoring(true);
+    setRestoreError(null);
+    try {
+      const summary = await inspectBackup(services);
+      if (summary && (await confirmRestore(summary))) {
+        await applyRestore(null, services);
+        onRetry();
+      }
+    } catch (caughtError) {
+      setRestoreError(caughtError);
+    }
+    setIsRestoring(false);
+  }
+
+  if (isRestoring) {
+    return (
+      <StandaloneScreen>
+        <BusyState label={t`Checking the file…`} />
+      </StandaloneScreen>
+    );
+  }
   return (
     <StandaloneScreen>
       <EmptyState
@@ -30,7 +60,11 @@ export function LaunchFailureScreen({
             : t`Free up some storage on this phone and try again. Do not uninstall the app: that would delete your records.`
         }
         action={{ label: t`Retry`, icon: RotateCw, onPress: onRetry }}
+        secondaryAction={{ label: t`Restore a backup`, onPress: restoreBackup }}
       />
+      {restoreError !== null && (
+        <Banner tone="danger" message={describeError(restoreError, formatter)} />
+      )}
     </StandaloneScreen>
   );
 }

@@ -5,6 +5,7 @@ import { openBackupArchive } from './openBackupArchive';
 import { createProgressCounter, type ProgressListener } from './progress';
 import { runOnStagedDatabase } from './runOnStagedDatabase';
 import type { Schema } from '../../database/schema';
+import type { RecordCounts } from '../../database/settings/countRecords';
 import { getSettings } from '../../database/settings/getSettings';
 import { updateSettings } from '../../database/settings/updateSettings';
 import type { Timestamp } from '../../domain/clock';
@@ -12,18 +13,7 @@ import type { DeviceServices } from '../../services/deviceServices';
 import { PICKED_BACKUP_PATH, STAGED_PHOTO_DIRECTORY } from '../paths';
 import { finishPendingOperation } from '../pendingOperation';
 
-export type BackupSummary = {
-  createdAt: Timestamp;
-  businessName: string | null;
-  workerCount: number;
-  periodCount: number;
-  shiftCount: number;
-  pieceEntryCount: number;
-  /** Bonuses, fines, advances and absence dates. */
-  adjustmentCount: number;
-  equipmentCount: number;
-  photoCount: number;
-};
+export type BackupSummary = RecordCounts & { createdAt: Timestamp; businessName: string | null };
 
 function summarizeBackup(manifest: Manifest, businessName: string | null): BackupSummary {
   const getRowCount = (tableName: keyof Schema): number =>
