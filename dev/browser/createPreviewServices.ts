@@ -1,3 +1,4 @@
+import { startTimer } from '../../src/platform/startTimer';
 import type { SqliteService } from '../../src/services/sqlite';
 import { createPreviewDevice, type PreviewDevice } from '../createPreviewDevice';
 import { createFakeAppState, type FakeAppState } from '../fakes/createFakeAppState';
@@ -26,7 +27,7 @@ function trackConnections(sqlite: SqliteService): TrackedSqlite {
   };
 }
 
-/** With `fixedTime`, an ISO timestamp, the clock stands still. */
+/** With `fixedTime`, an ISO timestamp, neither the clock nor the timers advance. */
 export function createPreviewServices(fixedTime?: string): PreviewServices {
   const device = createPreviewDevice();
   const fakeInterface = createFakeInterface();
@@ -52,6 +53,7 @@ export function createPreviewServices(fixedTime?: string): PreviewServices {
     ...trackConnections(device.sqlite),
     appState,
     clock: fixedTime ? createFakeClock(fixedTime) : device.clock,
+    startTimer: fixedTime ? fakeInterface.startTimer : startTimer,
     getDeviceLocale: () => deviceLocale,
     setDeviceLanguage(languageTag) {
       deviceLocale = { ...deviceLocale, languageTags: [languageTag], uses24HourClock: null };

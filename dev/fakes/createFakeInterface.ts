@@ -1,19 +1,22 @@
 import type { ComponentType } from 'react';
 
 import { createFakeDialogs } from './createFakeDialogs';
+import { createFakeTimers, type FakeTimers } from './createFakeTimers';
 import { FakeCameraView } from './FakeCameraView';
 import { FakeDatePicker, FakeTimePicker } from './FakePickers';
 import type { HapticKind, InterfaceServices } from '../../src/services/interfaceServices';
 
-export type FakeInterface = InterfaceServices & {
-  DialogHost: ComponentType;
-  playedHaptics: HapticKind[];
-};
+export type FakeInterface = InterfaceServices &
+  FakeTimers & {
+    DialogHost: ComponentType;
+    playedHaptics: HapticKind[];
+  };
 
 export function createFakeInterface(): FakeInterface {
   const playedHaptics: HapticKind[] = [];
   return {
     ...createFakeDialogs(),
+    ...createFakeTimers(),
     DatePicker: FakeDatePicker,
     TimePicker: FakeTimePicker,
     CameraView: FakeCameraView,

@@ -2,6 +2,7 @@ import { CameraView } from './CameraView';
 import { DatePicker, TimePicker } from './pickers';
 import { playHaptic } from './playHaptic';
 import { showDialog } from './showDialog';
+import { startTimer } from './startTimer';
 import type { InterfaceServices } from '../services/interfaceServices';
 
 export const interfaceServices: InterfaceServices = {
@@ -10,4 +11,5 @@ export const interfaceServices: InterfaceServices = {
   TimePicker,
   CameraView,
   playHaptic,
+  startTimer,
 };

@@ -14,5 +14,7 @@ export type InterfaceServices = {
   /** The value counts minutes from midnight. */
   TimePicker: ComponentType<PickerProps<number>>;
   CameraView: ComponentType<CameraViewProps>;
+  /** Returns the function that cancels the timer. */
+  startTimer: (delayMs: number, callback: () => void) => () => void;
   playHaptic: (kind: HapticKind) => void;
 };

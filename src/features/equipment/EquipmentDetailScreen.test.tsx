@@ -2,7 +2,6 @@ import { act, screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
 import { createTestDatabase } from '../../../test/support/createTestDatabase';
-import { disableToastTimeout } from '../../../test/support/disableToastTimeout';
 import { insertWorker } from '../../../test/support/insertRecords';
 import { renderApp } from '../../../test/support/renderApp';
 import { saveTestEquipment } from '../../../test/support/saveTestEquipment';
@@ -16,8 +15,6 @@ async function openItem(values) {
   await user.press('Equipment', 'Rotary hammer');
   return { context, user };
 }
-
-beforeAll(disableToastTimeout);
 
 describe('Equipment detail', () => {
   it('saves a photo taken in place', async () => {

@@ -1,7 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createTestDatabase } from '../../../test/support/createTestDatabase';
-import { disableToastTimeout } from '../../../test/support/disableToastTimeout';
 import { insertWorker } from '../../../test/support/insertRecords';
 import { renderApp } from '../../../test/support/renderApp';
 import { saveTestEquipment } from '../../../test/support/saveTestEquipment';
@@ -38,8 +37,6 @@ async function openList(context) {
 
 const listRowNames = () =>
   screen.queryAllByLabelText(/, T-/).map(({ props }) => props.accessibilityLabel.split(',')[0]);
-
-beforeAll(disableToastTimeout);
 
 describe('Equipment list', () => {
   it.each([

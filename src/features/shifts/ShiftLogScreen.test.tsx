@@ -15,8 +15,6 @@ describe('Shift log', () => {
     shift = await insertShift(context, { workerId, date: '2027-01-14' });
   });
 
-  afterEach(() => jest.useRealTimers());
-
   async function openShiftLog() {
     const user = await renderApp(context);
     await user.press('Shift log');
@@ -57,13 +55,12 @@ describe('Shift log', () => {
 
   it('offers Undo for 5 seconds', async () => {
     const user = await openShiftLog();
-    jest.useFakeTimers();
     await user.deleteRow('Amina Yusuf');
 
-    await act(() => jest.advanceTimersByTimeAsync(4999));
+    act(() => user.services.advanceTimers(4999));
     expect(screen.getByText('Undo')).toBeVisible();
 
-    await act(() => jest.advanceTimersByTimeAsync(1));
+    act(() => user.services.advanceTimers(1));
     expect(screen.queryByText('Undo')).toBeNull();
   });
 

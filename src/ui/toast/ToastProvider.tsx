@@ -1,6 +1,7 @@
 import { createContext, type ReactNode, useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
+import { useServices } from '../../services/ServicesContext';
 import { useRequiredContext } from '../../services/useRequiredContext';
 import type { Action } from '../TextButton';
 
@@ -15,6 +16,7 @@ export const ToastContext = createContext<Toast | null>(null);
 const SetToastContext = createContext<SetToast | null>(null);
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
+  const { startTimer } = useServices();
   const [toast, setToast] = useState<Toast | null>(null);
 
   useEffect(() => {
@@ -22,9 +24,8 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
       return;
     }
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(() => setToast(null), TOAST_TIMEOUT_MS);
-    return () => clearTimeout(timer);
-  }, [toast]);
+    return startTimer(TOAST_TIMEOUT_MS, () => setToast(null));
+  }, [startTimer, toast]);
 
   return (
     <SetToastContext value={setToast}>
