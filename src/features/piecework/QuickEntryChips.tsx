@@ -1,12 +1,12 @@
 import { useLingui } from '@lingui/react/macro';
 import Calendar from 'lucide-react-native/icons/calendar';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
 import type { QuickEntryMode } from './quickEntryState';
 import type { CalendarDate } from '../../domain/dates';
 import { useFormatter } from '../../i18n/FormatterProvider';
-import { useServices } from '../../services/ServicesContext';
 import { Chip, ChipScroller } from '../../ui/Chip';
+import { useDatePicker } from '../shared/useDatePicker';
 
 type QuickEntryChipsProps = {
   leading: ReactNode;
@@ -25,17 +25,16 @@ export function QuickEntryChips({
 }: QuickEntryChipsProps): ReactNode {
   const { t } = useLingui();
   const { formatDate } = useFormatter();
-  const { DatePicker } = useServices();
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const { openPicker, picker } = useDatePicker({
+    title: t`Date`,
+    value: date,
+    onSelect: onDateChange,
+  });
   return (
     <>
       <ChipScroller>
         {leading}
-        <Chip
-          label={formatDate(date)}
-          trailingIcon={Calendar}
-          onPress={() => setIsPickerOpen(true)}
-        />
+        <Chip label={formatDate(date)} trailingIcon={Calendar} onPress={openPicker} />
         <Chip
           label={t`Whole crew`}
           isSelected={mode === 'crew'}
@@ -47,17 +46,7 @@ export function QuickEntryChips({
           onPress={() => onModeChange('worker')}
         />
       </ChipScroller>
-      {isPickerOpen && (
-        <DatePicker
-          title={t`Date`}
-          value={date}
-          onCancel={() => setIsPickerOpen(false)}
-          onConfirm={(selectedDate) => {
-            setIsPickerOpen(false);
-            onDateChange(selectedDate);
-          }}
-        />
-      )}
+      {picker}
     </>
   );
 }

@@ -1,19 +1,18 @@
 import { useLingui } from '@lingui/react/macro';
 import Calendar from 'lucide-react-native/icons/calendar';
-import { type ReactNode, useState } from 'react';
-import { Keyboard } from 'react-native';
+import type { ReactNode } from 'react';
 
 import type { NewWorkerDefaults } from '../../database/workers/getNewWorkerDefaults';
 import type { CalendarDate } from '../../domain/dates';
 import { suggestRateChangeDates } from '../../domain/workers/suggestRateChangeDates';
 import type { WorkerProfile } from '../../domain/workers/workerProfile';
 import { useFormatter } from '../../i18n/FormatterProvider';
-import { useServices } from '../../services/ServicesContext';
 import { Chip, ChipGroup } from '../../ui/Chip';
 import { FieldLayout } from '../../ui/form/FieldLayout';
 import { useFieldError } from '../../ui/form/useFieldError';
 import type { FieldBinding } from '../../ui/form/useParsedForm';
 import { useToday } from '../shared/TodayProvider';
+import { useDatePicker } from '../shared/useDatePicker';
 
 type RateDateFieldProps = {
   field: FieldBinding<CalendarDate | null>;
@@ -24,12 +23,15 @@ type RateDateFieldProps = {
 /** Starts with no date selected: a raise and a corrected typing mistake need different ones. */
 export function RateDateField({ field, employment, defaults }: RateDateFieldProps): ReactNode {
   const { t } = useLingui();
-  const { DatePicker } = useServices();
   const { formatRelativeDate } = useFormatter();
   const today = useToday();
   const { error, containerRef } = useFieldError(field);
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
   const label = t`New rate applies from`;
+  const { openPicker, picker } = useDatePicker({
+    title: label,
+    value: field.value ?? today,
+    onSelect: field.setValue,
+  });
   const dates = new Set(suggestRateChangeDates(employment, defaults));
   if (field.value) {
     dates.add(field.value);
@@ -50,26 +52,9 @@ export function RateDateField({ field, employment, defaults }: RateDateFieldProp
             onPress={() => field.setValue(date)}
           />
         ))}
-        <Chip
-          label={t`Other date`}
-          trailingIcon={Calendar}
-          onPress={() => {
-            Keyboard.dismiss();
-            setIsPickerOpen(true);
-          }}
-        />
+        <Chip label={t`Other date`} trailingIcon={Calendar} onPress={openPicker} />
       </ChipGroup>
-      {isPickerOpen && (
-        <DatePicker
-          title={label}
-          value={field.value ?? today}
-          onCancel={() => setIsPickerOpen(false)}
-          onConfirm={(date) => {
-            setIsPickerOpen(false);
-            field.setValue(date);
-          }}
-        />
-      )}
+      {picker}
     </FieldLayout>
   );
 }
