@@ -10,6 +10,7 @@ import {
 } from '../../domain/records';
 import { useFormatter } from '../../i18n/FormatterProvider';
 import { ABSENCE_KIND_LABELS } from '../../i18n/labels';
+import { CARRIED_DEBT_LABEL } from '../../i18n/payLabels';
 import { SummaryCard } from '../../ui/SummaryCard';
 
 type AmountTotalsProps = { kind: MoneyAdjustmentKind; adjustments: readonly MoneyAdjustment[] };
@@ -32,7 +33,7 @@ export function AmountTotals({ kind, adjustments }: AmountTotalsProps): ReactNod
         { label: t`Entries`, value: formatDecimal(adjustments.length, 0) },
         { label: t`Workers`, value: formatDecimal(workerCount, 0) },
         ...(carriedAmount > 0
-          ? [{ label: t`Carried debt`, value: formatMoney(carriedAmount) }]
+          ? [{ label: t(CARRIED_DEBT_LABEL), value: formatMoney(carriedAmount) }]
           : []),
       ]}
     />

@@ -8,6 +8,7 @@ import type { ReactNode } from 'react';
 import type { MoneyAdjustment, Period, Worker } from '../../domain/records';
 import { describeIssue } from '../../i18n/errors/describeError';
 import { useFormatter } from '../../i18n/FormatterProvider';
+import { CARRIED_DEBT_LABEL } from '../../i18n/payLabels';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { RowCard } from '../../ui/Card';
@@ -53,7 +54,7 @@ export function CarriedDebtDetail({
     </>
   );
   return (
-    <Screen title={t`Carried debt`} isForm footer={footer}>
+    <Screen title={t(CARRIED_DEBT_LABEL)} isForm footer={footer}>
       <ClosedDateBanner date={date} />
       <SummaryCard
         label={getWorker(workerId).label}

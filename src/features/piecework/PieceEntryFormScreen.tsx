@@ -8,8 +8,7 @@ import type { DatabaseContext } from '../../database/transaction';
 import { listWorkers } from '../../database/workers/listWorkers';
 import { listWorkTypes } from '../../database/workTypes/listWorkTypes';
 import type { RouteParams, RouteProps } from '../../routes';
-import { Screen } from '../../ui/screen/Screen';
-import { NoWorkersState } from '../shared/NoWorkersState';
+import { hasSelectableWorker, NoWorkersFormScreen } from '../shared/NoWorkersFormScreen';
 import { QueryFallback } from '../shared/QueryFallback';
 import { useDatabaseQuery } from '../shared/useDatabaseQuery';
 import { findOnlyActiveWorkerId } from '../shared/WorkerField';
@@ -37,12 +36,8 @@ export function PieceEntryFormScreen({ route }: RouteProps<'PieceEntryForm'>): R
   if (!query.data) {
     return <QueryFallback title={title} isForm query={query} />;
   }
-  if (!query.data.workerId && query.data.workers.every(({ archivedAt }) => archivedAt !== null)) {
-    return (
-      <Screen title={title} isForm>
-        <NoWorkersState />
-      </Screen>
-    );
+  if (!hasSelectableWorker(query.data)) {
+    return <NoWorkersFormScreen title={title} />;
   }
   return <PieceEntryForm title={title} {...query.data} />;
 }

@@ -10,7 +10,7 @@ import { listWorkers } from '../../database/workers/listWorkers';
 import { getToday } from '../../domain/clock';
 import type { RouteParams, RouteProps } from '../../routes';
 import { Screen } from '../../ui/screen/Screen';
-import { NoWorkersState } from '../shared/NoWorkersState';
+import { hasSelectableWorker, NoWorkersFormScreen } from '../shared/NoWorkersFormScreen';
 import { QueryFallback } from '../shared/QueryFallback';
 import { useDatabaseQuery } from '../shared/useDatabaseQuery';
 import { findOnlyActiveWorkerId } from '../shared/WorkerField';
@@ -40,11 +40,14 @@ export function QuickPieceEntryScreen({ route }: RouteProps<'QuickPieceEntry'>):
   if (!query.data) {
     return <QueryFallback title={title} isForm query={query} />;
   }
-  const hasWorkers = query.data.workers.some(({ archivedAt }) => archivedAt === null);
-  if (!hasWorkers || query.data.workTypes.length === 0) {
+  const { workers, workTypes, initialSelection } = query.data;
+  if (!hasSelectableWorker({ workers, workerId: initialSelection.workerId })) {
+    return <NoWorkersFormScreen title={title} />;
+  }
+  if (workTypes.length === 0) {
     return (
       <Screen title={title} isForm>
-        {hasWorkers ? <NoWorkTypesState /> : <NoWorkersState />}
+        <NoWorkTypesState />
       </Screen>
     );
   }

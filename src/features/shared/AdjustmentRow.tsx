@@ -7,6 +7,7 @@ import { getSignedAmount } from '../../domain/pay/payTotals';
 import type { MoneyAdjustment } from '../../domain/records';
 import { useFormatter } from '../../i18n/FormatterProvider';
 import { joinDetails } from '../../i18n/joinDetails';
+import { CARRIED_DEBT_LABEL } from '../../i18n/payLabels';
 import { DeletableRow } from '../../ui/list/DeletableRow';
 import type { ListRowProps } from '../../ui/list/ListRow';
 
@@ -30,7 +31,7 @@ export function AdjustmentRow({
       {...rowProps}
       subtitle={joinDetails(subtitle, reason)}
       value={formatMoney(getSignedAmount(adjustment))}
-      valueCaption={sourcePeriodId === null ? null : t`Carried debt`}
+      valueCaption={sourcePeriodId === null ? null : t(CARRIED_DEBT_LABEL)}
       onPress={() => navigation.navigate('AdjustmentForm', { kind, adjustmentId: id })}
       onDelete={() => deleteAdjustment(id)}
     />
