@@ -74,3 +74,7 @@ export function getEarlierDate(first: CalendarDate, second: CalendarDate): Calen
 export function getLaterDate(first: CalendarDate, second: CalendarDate): CalendarDate {
   return first > second ? first : second;
 }
+
+export function clampDate(date: CalendarDate, { startDate, endDate }: DateRange): CalendarDate {
+  return getLaterDate(startDate, getEarlierDate(endDate, date));
+}

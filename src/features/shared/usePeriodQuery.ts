@@ -4,7 +4,7 @@ import { useToday } from './TodayProvider';
 import { type DatabaseQuery, useDatabaseQuery } from './useDatabaseQuery';
 import { getPeriodPosition, type PeriodPosition } from '../../database/periods/getPeriodPosition';
 import type { DatabaseContext } from '../../database/transaction';
-import { type CalendarDate, getEarlierDate, getLaterDate } from '../../domain/dates';
+import { type CalendarDate, clampDate } from '../../domain/dates';
 import type { Period } from '../../domain/records';
 
 type PeriodRead<Inputs extends unknown[], Result> = (
@@ -39,9 +39,6 @@ export function usePeriodQuery<Inputs extends unknown[], Result extends object>(
   const [selectedDate, selectDate] = useState(initialDate);
   const query = useDatabaseQuery(readPeriodOn<Inputs, Result>, selectedDate ?? today, read, inputs);
   const period = query.data?.position.period;
-  const entryDate =
-    period?.status === 'open'
-      ? getLaterDate(period.startDate, getEarlierDate(period.endDate, today))
-      : today;
+  const entryDate = period?.status === 'open' ? clampDate(today, period) : today;
   return { ...query, selectDate, entryDate };
 }

@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 
-import { getEarlierDate, getLaterDate } from '../../domain/dates';
+import { clampDate } from '../../domain/dates';
 import type { PayrollLine } from '../../domain/pay/payroll';
 import { getEarnedAmount, ZERO_PAY_TOTALS } from '../../domain/pay/payTotals';
 import type { Period } from '../../domain/records';
@@ -18,7 +18,7 @@ type WorkerSummaryProps = { worker: WorkerProfile; period: Period; line: Payroll
 export function WorkerSummary({ worker, period, line }: WorkerSummaryProps): ReactNode {
   const { t } = useLingui();
   const { formatHours, formatMoney, formatRate } = useFormatter();
-  const rateDate = getLaterDate(period.startDate, getEarlierDate(period.endDate, useToday()));
+  const rateDate = clampDate(useToday(), period);
   const totals = line ?? { ...ZERO_PAY_TOTALS, workedMinutes: 0, paidAmount: 0 };
   const isNegative = totals.net < 0;
   return (
