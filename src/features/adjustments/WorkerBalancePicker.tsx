@@ -10,6 +10,7 @@ import { Button } from '../../ui/Button';
 import { ListRow } from '../../ui/list/ListRow';
 import { RadioRow } from '../../ui/list/RadioRow';
 import type { SectionHeaderProps } from '../../ui/list/SectionHeader';
+import { getToggleAllLabel, toggleSelection } from '../../ui/list/selection';
 import { SearchSheet } from '../../ui/sheet/SearchSheet';
 import { useNetValue } from '../shared/useNetValue';
 import { WorkerAvatar } from '../shared/WorkerAvatar';
@@ -35,20 +36,15 @@ export function WorkerBalancePicker({
   const selectedCount = selectedIds.length;
   const [isMultiple, setIsMultiple] = useState(selectedCount > 1);
   const selection = new Set(selectedIds);
-  const areAllSelected = (ids: readonly string[]): boolean => ids.every((id) => selection.has(id));
 
   function toggleWorkers(ids: readonly string[]): void {
     setIsMultiple(true);
-    onChange(
-      areAllSelected(ids)
-        ? selectedIds.filter((id) => !ids.includes(id))
-        : [...new Set([...selectedIds, ...ids])],
-    );
+    onChange([...toggleSelection(selection, ids)]);
   }
 
   function getHeader(listedWorkers: readonly WorkerBalance[]): SectionHeaderProps {
     const ids = listedWorkers.map(({ id }) => id);
-    const label = areAllSelected(ids) ? t`Select none` : t`Select all`;
+    const label = t(getToggleAllLabel(selection, ids));
     return {
       title: isMultiple
         ? t`${plural(selectedCount, { one: '# selected', other: '# selected' })}`

@@ -11,6 +11,7 @@ import {
   hasFieldFilter,
 } from '../../domain/equipment/filterEquipment';
 import { GroupedList } from '../../ui/list/GroupedList';
+import { getToggleAllLabel } from '../../ui/list/selection';
 import { EmptyState } from '../../ui/states/EmptyState';
 import { NoMatchState } from '../../ui/states/NoMatchState';
 import { EquipmentRow } from '../shared/EquipmentRow';
@@ -34,13 +35,14 @@ export function EquipmentList({
   const matches = useMemo(() => filterEquipment(items, filter), [items, filter]);
   const { query = '', ...fieldFilter } = filter;
 
+  const matchIds = matches.map(({ id }) => id);
   const itemCount = matches.length;
   const header = {
     title: t`${plural(itemCount, { one: '# item', other: '# items' })}`,
     ...(selectedIds && {
       action: {
-        label: matches.every(({ id }) => selectedIds.has(id)) ? t`Select none` : t`Select all`,
-        onPress: () => toggleIds(matches.map(({ id }) => id)),
+        label: t(getToggleAllLabel(selectedIds, matchIds)),
+        onPress: () => toggleIds(matchIds),
       },
     }),
   };

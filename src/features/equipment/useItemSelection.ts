@@ -2,6 +2,7 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 
 import type { Equipment } from '../../domain/records';
+import { toggleSelection } from '../../ui/list/selection';
 
 export type ItemSelection = {
   /** Null outside selection mode. */
@@ -24,10 +25,7 @@ export function useItemSelection(items: readonly Equipment[] | undefined): ItemS
   usePreventRemove(selectedIds !== null, exitSelection);
 
   function toggleIds(ids: readonly string[]): void {
-    const nextIds = new Set(selectedIds);
-    const areAllSelected = ids.every((id) => nextIds.has(id));
-    ids.forEach((id) => (areAllSelected ? nextIds.delete(id) : nextIds.add(id)));
-    setSelection({ items, ids: nextIds });
+    setSelection({ items, ids: toggleSelection(selectedIds ?? new Set(), ids) });
   }
 
   return { selectedIds, toggleIds, exitSelection };

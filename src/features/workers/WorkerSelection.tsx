@@ -8,6 +8,7 @@ import { searchWorkers } from '../../domain/workers/workerNames';
 import type { WorkerProfile } from '../../domain/workers/workerProfile';
 import { Button } from '../../ui/Button';
 import { GroupedList } from '../../ui/list/GroupedList';
+import { getToggleAllLabel, toggleSelection } from '../../ui/list/selection';
 import { Screen } from '../../ui/screen/Screen';
 import { SearchField } from '../../ui/SearchField';
 import { NoMatchState } from '../../ui/states/NoMatchState';
@@ -35,22 +36,13 @@ export function WorkerSelection({ activeWorkers, onClose }: WorkerSelectionProps
     }
   }, [isSelectionArchived, onClose]);
 
-  const areSelected = (ids: string[]): boolean => ids.every((id) => selectedIds.has(id));
-
-  function toggleIds(ids: string[]): void {
-    const nextIds = new Set([...selectedIds, ...ids]);
-    if (areSelected(ids)) {
-      ids.forEach((id) => nextIds.delete(id));
-    }
-    setSelectedIds(nextIds);
-  }
-
+  const toggleIds = (ids: string[]): void => setSelectedIds(toggleSelection(selectedIds, ids));
   const matches = searchWorkers(activeWorkers, searchText);
   const matchIds = matches.map(({ id }) => id);
   const header = {
     title: t`${plural(selectedCount, { one: '# selected', other: '# selected' })}`,
     action: {
-      label: areSelected(matchIds) ? t`Select none` : t`Select all`,
+      label: t(getToggleAllLabel(selectedIds, matchIds)),
       onPress: () => toggleIds(matchIds),
     },
   };
