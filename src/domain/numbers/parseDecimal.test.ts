@@ -109,6 +109,8 @@ describe('removeCurrencySymbol', () => {
   it.each([
     ['$12.50', '$', '12.50'],
     ['12,50€ ', '€', '12,50'],
+    ['Rs.500', 'Rs', '500'],
+    ['$.50', '$', '.50'],
     ['1$2', '$', '1$2'],
     ['120', '1', '120'],
   ])('turns "%s" with symbol %s into "%s"', (text, symbol, expected) => {

@@ -91,7 +91,9 @@ export function removeCurrencySymbol(text: string, symbol: string): string {
     return amountText;
   }
   if (amountText.startsWith(symbol)) {
-    return amountText.slice(symbol.length);
+    // The period in "Rs.500" ends an abbreviation; the one in "$.50" is a decimal separator.
+    const isAbbreviated = /\p{L}$/u.test(symbol) && amountText.startsWith(`${symbol}.`);
+    return amountText.slice(symbol.length + (isAbbreviated ? 1 : 0));
   }
   return amountText.endsWith(symbol) ? amountText.slice(0, -symbol.length) : amountText;
 }
