@@ -1,6 +1,7 @@
 import { ensureCurrentPeriod, ensurePeriods } from './ensurePeriods';
 import { countStatements } from '../../../test/support/countStatements';
 import { createTestDatabase } from '../../../test/support/createTestDatabase';
+import { insertWorker } from '../../../test/support/insertRecords';
 import { listPeriodDates } from '../../../test/support/periodQueries';
 
 describe('ensureCurrentPeriod', () => {
@@ -15,6 +16,25 @@ describe('ensureCurrentPeriod', () => {
       ['2027-02-01', '2027-02-28'],
       ['2027-03-01', '2027-03-31'],
     ]);
+  });
+
+  it('adds no period to existing records when the device clock is reset to 1970', async () => {
+    const context = await createTestDatabase();
+    await insertWorker(context);
+    context.clock.setTime('1970-01-01T00:00:00Z');
+
+    await ensureCurrentPeriod(context);
+
+    expect(await listPeriodDates(context)).toEqual([['2027-01-01', '2027-01-31']]);
+  });
+
+  it('follows a clock that is set back by years before any record exists', async () => {
+    const context = await createTestDatabase({ now: '2030-01-15T12:00:00Z' });
+    context.clock.setTime('2027-01-15T12:00:00Z');
+
+    await ensureCurrentPeriod(context);
+
+    expect(await listPeriodDates(context)).toContainEqual(['2027-01-01', '2027-01-31']);
   });
 
   it('runs a single read when today is covered', async () => {

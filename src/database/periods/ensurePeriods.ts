@@ -1,8 +1,9 @@
 import { getToday } from '../../domain/clock';
-import { type DateRange, getEarlierDate, getLaterDate } from '../../domain/dates';
+import { containsDate, type DateRange, getEarlierDate, getLaterDate } from '../../domain/dates';
 import { createOpenPeriod } from '../../domain/periods/createOpenPeriod';
-import { assertPlausibleDate, getMissingRanges } from '../../domain/periods/schedule';
+import { assertPlausibleDate, getMissingRanges, isTooEarly } from '../../domain/periods/schedule';
 import { insertRows } from '../insertRows';
+import { hasRecords } from '../settings/countRecords';
 import { getSettings } from '../settings/getSettings';
 import { type DatabaseContext, runTransaction } from '../transaction';
 
@@ -48,7 +49,11 @@ export function ensurePeriods(context: DatabaseContext, range: DateRange): Promi
 export async function ensureCurrentPeriod(context: DatabaseContext): Promise<void> {
   const today = getToday(context.clock);
   const coveredRange = await getCoveredRange(context);
-  if (coveredRange && coveredRange.startDate <= today && today <= coveredRange.endDate) {
+  if (coveredRange && containsDate(coveredRange, today)) {
+    return;
+  }
+  // A device clock can reset to 1970. Without records, the first period may be the wrong one instead.
+  if (coveredRange && isTooEarly(today, coveredRange.startDate) && (await hasRecords(context))) {
     return;
   }
   await runTransaction(context, async (context) =>

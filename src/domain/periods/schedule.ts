@@ -94,12 +94,16 @@ export function assertNotTooLate(date: CalendarDate, today: CalendarDate): void 
   }
 }
 
+export function isTooEarly(date: CalendarDate, firstPeriodStartDate: CalendarDate): boolean {
+  return date < addMonths(firstPeriodStartDate, -12);
+}
+
 export function assertPlausibleDate(
   date: CalendarDate,
   { today, firstPeriodStartDate }: { today: CalendarDate; firstPeriodStartDate: CalendarDate },
 ): void {
   assertNotTooLate(date, today);
-  if (date < addMonths(firstPeriodStartDate, -12)) {
+  if (isTooEarly(date, firstPeriodStartDate)) {
     throw new ValidationError({ code: 'dateTooEarly', date });
   }
 }
