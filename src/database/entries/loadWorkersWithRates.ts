@@ -1,8 +1,8 @@
-import { requireRecord } from './requireRecord';
-import { getRequired, groupBy, indexById } from '../../domain/collections';
+import { getRequired, groupBy } from '../../domain/collections';
 import type { WorkerWithRates } from '../../domain/entries/workerRules';
 import type { DatabaseContext } from '../transaction';
 import { listRates } from '../workers/listRates';
+import { requireWorkers } from '../workers/requireWorkers';
 
 /** Returns each distinct worker of `workerIds`, in that order. */
 export async function loadWorkersWithRates(
@@ -10,16 +10,7 @@ export async function loadWorkersWithRates(
   workerIds: readonly string[],
 ): Promise<WorkerWithRates[]> {
   const distinctIds = [...new Set(workerIds)];
-  const workersById = indexById(
-    await context.database
-      .selectFrom('worker')
-      .selectAll()
-      .where('id', 'in', distinctIds)
-      .execute(),
-  );
+  const workers = await requireWorkers(context, distinctIds);
   const ratesByWorker = groupBy(await listRates(context, distinctIds), ({ workerId }) => workerId);
-  return distinctIds.map((workerId) => ({
-    ...requireRecord(workersById.get(workerId)),
-    rates: getRequired(ratesByWorker, workerId),
-  }));
+  return workers.map((worker) => ({ ...worker, rates: getRequired(ratesByWorker, worker.id) }));
 }

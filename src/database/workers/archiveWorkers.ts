@@ -57,8 +57,8 @@ export function undoArchiveWorkers(
 ): Promise<void> {
   return runTransaction(context, async (context) => {
     await assertWorkersEditable(context, workerIds);
-    await replaceRateHistories(context, previousRates);
     await setArchivedAt(context, workerIds, null);
+    await replaceRateHistories(context, previousRates);
   });
 }
 

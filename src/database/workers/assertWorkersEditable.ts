@@ -1,21 +1,14 @@
-import { indexById } from '../../domain/collections';
+import { requireWorkers } from './requireWorkers';
 import { ValidationError } from '../../domain/ValidationError';
-import { requireRecord } from '../entries/requireRecord';
 import type { DatabaseContext } from '../transaction';
 
 /** Throws if one of `workerIds` has been deleted or anonymized. */
 export async function assertWorkersEditable(
-  { database }: DatabaseContext,
+  context: DatabaseContext,
   workerIds: readonly string[],
 ): Promise<void> {
-  const workersById = indexById(
-    await database
-      .selectFrom('worker')
-      .select(['id', 'anonymizedAt'])
-      .where('id', 'in', workerIds)
-      .execute(),
-  );
-  if (workerIds.some((id) => requireRecord(workersById.get(id)).anonymizedAt !== null)) {
+  const workers = await requireWorkers(context, workerIds);
+  if (workers.some(({ anonymizedAt }) => anonymizedAt !== null)) {
     throw new ValidationError({ code: 'workerAnonymized' });
   }
 }

@@ -1,8 +1,10 @@
 import { assertEmploymentCoversEntries } from './assertEmploymentCoversEntries';
+import { assertRatesRestorable } from './assertRatesRestorable';
+import { ensureSalaryPeriods } from './ensureSalaryPeriods';
 import { listRates } from './listRates';
 import { getToday } from '../../domain/clock';
 import { getRequired, groupBy } from '../../domain/collections';
-import { addDays, type CalendarDate, getEarlierDate } from '../../domain/dates';
+import { addDays, type CalendarDate } from '../../domain/dates';
 import { assertNotTooLate } from '../../domain/periods/schedule';
 import type { Rate } from '../../domain/records';
 import {
@@ -13,23 +15,10 @@ import {
 } from '../../domain/workers/rateHistory';
 import { insertRows } from '../insertRows';
 import { assertClosedPayUnchanged } from '../payroll/assertClosedPayUnchanged';
-import { ensurePeriods } from '../periods/ensurePeriods';
 import { type DatabaseContext, runTransaction } from '../transaction';
 
 function findEarliestDate(differences: readonly RateDifference[]): CalendarDate | undefined {
   return differences.map(({ startDate }) => startDate).sort()[0];
-}
-
-/** A salary accrues without entries, so nothing else would create its earlier periods. */
-async function ensureSalaryPeriods(
-  context: DatabaseContext,
-  differences: readonly RateDifference[],
-): Promise<void> {
-  const date = findEarliestDate(differences.filter(({ rate }) => rate?.payType === 'monthly'));
-  if (date) {
-    const today = getToday(context.clock);
-    await ensurePeriods(context, { startDate: getEarlierDate(date, today), endDate: today });
-  }
 }
 
 async function assertDifferencesAllowed(
@@ -87,7 +76,10 @@ export async function replaceRateHistories(
   rates: readonly Rate[],
 ): Promise<void> {
   const ratesByWorker = groupBy(rates, (rate) => rate.workerId);
-  await editRateHistories(context, [...ratesByWorker.keys()], (_, workerId) =>
-    getRequired(ratesByWorker, workerId),
-  );
+  await runTransaction(context, async (context) => {
+    await assertRatesRestorable(context, ratesByWorker);
+    await editRateHistories(context, [...ratesByWorker.keys()], (_, workerId) =>
+      getRequired(ratesByWorker, workerId),
+    );
+  });
 }

@@ -13,5 +13,7 @@ export type WorkerIssue =
   /** `startDate` is the start of the other rate row. */
   | { code: 'rateOverlap'; startDate: CalendarDate }
   | { code: 'rateRequired' }
+  | { code: 'ratesNotRestorable' }
+  | { code: 'salaryBeforeFirstPeriod'; startDate: CalendarDate; periodStartDate: CalendarDate }
   | { code: 'listedNameTooLong'; lineNumber: number; namePrefix: string; maxLength: number }
   | { code: 'tooManyNames'; nameCount: number; maxCount: number };

@@ -7,8 +7,12 @@ export type RateTerms = Pick<Rate, 'payType' | 'baseRate'>;
 /** One worker's rate rows, ordered by `startDate`. */
 export type RateHistory = readonly Rate[];
 
-/** From `startDate`, the terms differ from before. `rate` is undefined for unemployment. */
-export type RateDifference = { startDate: CalendarDate; rate: Rate | undefined };
+/** From `startDate`, `rate` replaces `previousRate`. Either is undefined for unemployment. */
+export type RateDifference = {
+  startDate: CalendarDate;
+  previousRate: Rate | undefined;
+  rate: Rate | undefined;
+};
 
 export function hasSameTerms(first: RateTerms | undefined, second: RateTerms | undefined): boolean {
   return first?.payType === second?.payType && first?.baseRate === second?.baseRate;
@@ -61,6 +65,10 @@ export function findRateDifferences(before: RateHistory, after: RateHistory): Ra
     endDate === null ? [startDate] : [startDate, addDays(endDate, 1)],
   );
   return [...new Set(boundaryDates)]
-    .map((startDate) => ({ startDate, rate: findRateOn(after, startDate) }))
-    .filter(({ startDate, rate }) => !hasSameTerms(findRateOn(before, startDate), rate));
+    .map((startDate) => ({
+      startDate,
+      previousRate: findRateOn(before, startDate),
+      rate: findRateOn(after, startDate),
+    }))
+    .filter(({ previousRate, rate }) => !hasSameTerms(previousRate, rate));
 }

@@ -17,6 +17,7 @@ export const START_DATE_ISSUE_FIELDS = {
   dateTooLate: 'startDate',
   employmentExcludesEntry: 'startDate',
   rateOverlap: 'startDate',
+  salaryBeforeFirstPeriod: 'startDate',
   startAfterEnd: 'startDate',
 } as const;
 

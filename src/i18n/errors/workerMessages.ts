@@ -27,6 +27,13 @@ export const WORKER_MESSAGES: IssueMessages<WorkerIssue> = {
     return msg`These dates overlap the rate that starts on ${date}.`;
   },
   rateRequired: () => msg`A worker needs a rate. Edit this one instead of deleting it.`,
+  ratesNotRestorable: () =>
+    msg`This change cannot be undone, because the worker has since been archived or rehired.`,
+  salaryBeforeFirstPeriod({ startDate, periodStartDate }, { formatDate }) {
+    const date = formatDate(startDate, 'withYear');
+    const firstDate = formatDate(periodStartDate, 'withYear');
+    return msg`This would add a salary back to ${date}, before your first period. Start the salary on ${firstDate} or later.`;
+  },
   listedNameTooLong: ({ lineNumber, namePrefix, maxLength }) =>
     msg`${plural(maxLength, {
       one: `Line ${lineNumber} (“${namePrefix}…”) is longer than # character. Put one name on each line.`,
