@@ -5,8 +5,7 @@ import { updateAbsenceGroup } from './updateAbsenceGroup';
 import { createTestDatabase } from '../../../test/support/createTestDatabase';
 import { insertShift, insertWorker } from '../../../test/support/insertRecords';
 import { listColumn } from '../../../test/support/listColumn';
-import { closePeriod } from '../payroll/closePeriod';
-import { getNearestPeriod } from '../periods/findPeriod';
+import { closePeriodOn } from '../../../test/support/periodQueries';
 import { saveShift } from '../shifts/saveShift';
 
 let context;
@@ -18,10 +17,6 @@ const listDates = () => listColumn(context, 'absence', 'date');
 
 async function editGroup(values) {
   await updateAbsenceGroup(context, { ...(await getAbsenceGroup(context, groupId)), ...values });
-}
-
-async function closePeriodOn(date) {
-  await closePeriod(context, (await getNearestPeriod(context, date)).id);
 }
 
 // Leave on 29 January and on 1, 2 and 3 February.
@@ -106,7 +101,7 @@ describe('an absence group that lost a date to a shift', () => {
 });
 
 describe('an absence group that starts in a closed period', () => {
-  beforeEach(() => closePeriodOn('2027-01-29'));
+  beforeEach(() => closePeriodOn(context, '2027-01-29'));
 
   it('opens with its open part', async () => {
     expect(await getAbsenceGroup(context, groupId)).toMatchObject({
@@ -146,7 +141,7 @@ describe('an absence group that starts in a closed period', () => {
   });
 
   it('refuses an edit once all of it is closed', async () => {
-    await closePeriodOn('2027-02-01');
+    await closePeriodOn(context, '2027-02-01');
 
     await expect(editGroup({ startDate: '2027-03-01' })).rejects.toThrow('periodClosed');
   });

@@ -21,7 +21,7 @@ export async function getEquipmentSummary({
   const candidates = await database
     .selectFrom('equipment')
     .select(['name', 'location', 'status'])
-    .where((eb) => eb('location', '=', '').or('status', '=', 'lost'))
+    .where((builder) => builder('location', '=', '').or('status', '=', 'lost'))
     .orderBy('codeKey')
     .execute();
   const names = candidates.filter(hasUnknownLocation).map(({ name }) => name);

@@ -1,5 +1,6 @@
 import { getPayslip } from './getPayslip';
 import { getPeriodPayroll } from './getPeriodPayroll';
+import { countStatements } from '../../../test/support/countStatements';
 import {
   insertAbsence,
   insertAdjustment,
@@ -78,18 +79,13 @@ describe('getPeriodPayroll', () => {
 
   it('runs as many statements for 20 workers as for one', async () => {
     const { context, periodId } = await createSalaryFixture();
-    const { statementLog } = context.device.sqlite;
-    async function countStatements() {
-      statementLog.length = 0;
-      await getPeriodPayroll(context, periodId);
-      return statementLog.length;
-    }
-    const expectedCount = await countStatements();
+    const readPayroll = () => getPeriodPayroll(context, periodId);
+    const expectedCount = await countStatements(context, readPayroll);
     for (let index = 1; index < 20; index += 1) {
       await insertShift(context, { workerId: (await insertWorker(context)).id });
     }
 
-    expect(await countStatements()).toBe(expectedCount);
+    expect(await countStatements(context, readPayroll)).toBe(expectedCount);
   });
 });
 

@@ -5,7 +5,8 @@ import { getToday } from '../../domain/clock';
 import { groupBy } from '../../domain/collections';
 import { type DateRange, getEarlierDate, getLaterDate } from '../../domain/dates';
 import type { PayInput, PieceworkSum } from '../../domain/pay/payInput';
-import type { Entry, Rate } from '../../domain/records';
+import type { Entry } from '../../domain/records';
+import { listRatesInRange } from '../entries/listRatesInRange';
 import type { DatabaseContext } from '../transaction';
 
 function getScopeRange({ periods }: PayScope): DateRange {
@@ -23,17 +24,6 @@ function createEntryFilter(scope: PayScope): Expression<SqlBool> {
   const builder = expressionBuilder<{ entry: Entry }, 'entry'>();
   const { startDate, endDate } = getScopeRange(scope);
   return builder.between('date', startDate, endDate).and('workerId', 'in', scope.workerIds);
-}
-
-function listRates({ database }: DatabaseContext, scope: PayScope): Promise<Rate[]> {
-  const { startDate, endDate } = getScopeRange(scope);
-  const query = database
-    .selectFrom('rate')
-    .selectAll()
-    .where('startDate', '<=', endDate)
-    .where((builder) => builder('endDate', 'is', null).or('endDate', '>=', startDate))
-    .orderBy('startDate');
-  return (scope.workerIds ? query.where('workerId', 'in', scope.workerIds) : query).execute();
 }
 
 function listPieceworkSums(
@@ -89,7 +79,7 @@ export async function listPayInputs(
   const { database } = context;
   const entryFilter = createEntryFilter(scope);
   const entryColumns = ['periodId', 'workerId', 'date'] as const;
-  const scopeRates = await listRates(context, scope);
+  const scopeRates = await listRatesInRange(context, getScopeRange(scope), scope.workerIds);
   const getPiecework = indexByPeriod(await listPieceworkSums(context, entryFilter));
   const getShifts = indexByPeriod(
     await database

@@ -32,7 +32,7 @@ async function findFirstSalaryDate(
     .selectFrom('rate')
     .select('startDate')
     .where('payType', '=', 'monthly')
-    .where((eb) => eb('endDate', 'is', null).or('endDate', '>=', fromDate))
+    .where((builder) => builder('endDate', 'is', null).or('endDate', '>=', fromDate))
     .orderBy('startDate')
     .limit(1)
     .executeTakeFirst();

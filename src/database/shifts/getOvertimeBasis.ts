@@ -15,7 +15,7 @@ export async function getOvertimeBasis(
   const period = await getNearestPeriod(context, date);
   // A period that does not exist yet will copy the settings.
   const { overtimeAfterMinutes } = containsDate(period, date) ? period : await getSettings(context);
-  const rates = await listRatesInRange(context, { startDate: date, endDate: date, workerId });
+  const rates = await listRatesInRange(context, { startDate: date, endDate: date }, [workerId]);
   const shifts = await context.database
     .selectFrom('shift')
     .select(['id', 'workedMinutes'])

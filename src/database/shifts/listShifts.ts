@@ -16,7 +16,11 @@ export async function selectShifts(
   filter: EntryFilter,
 ): Promise<ShiftListItem[]> {
   const period = await getPeriod(context, filter.periodId);
-  const rates = await listRatesInRange(context, { ...period, workerId: filter.workerId });
+  const rates = await listRatesInRange(
+    context,
+    period,
+    filter.workerId ? [filter.workerId] : undefined,
+  );
   const shifts = await context.database
     .selectFrom('shift')
     .innerJoin('worker', 'worker.id', 'shift.workerId')

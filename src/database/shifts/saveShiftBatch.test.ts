@@ -1,4 +1,5 @@
 import { saveShiftBatch } from './saveShiftBatch';
+import { countStatements } from '../../../test/support/countStatements';
 import { createTestDatabase } from '../../../test/support/createTestDatabase';
 import { insertAbsence, insertShift, insertWorker } from '../../../test/support/insertRecords';
 import { listColumn } from '../../../test/support/listColumn';
@@ -72,18 +73,17 @@ describe('saveShiftBatch', () => {
   it.each(['2027-01-01', '2027-01-20'])(
     'saves and undoes 200 workers who start on %s with as many statements as 2',
     async (startDate) => {
-      async function countStatements(workerCount) {
+      async function countBatchStatements(workerCount) {
         const { context, saveBatch } = await createFixture(workerCount, { startDate });
-        const { statementLog } = context.device.sqlite;
-        statementLog.length = 0;
-        await revertEntryChanges(
-          context,
-          await saveBatch({ confirmations: { beforeEmploymentStart: true } }),
+        return countStatements(context, async () =>
+          revertEntryChanges(
+            context,
+            await saveBatch({ confirmations: { beforeEmploymentStart: true } }),
+          ),
         );
-        return statementLog.length;
       }
 
-      expect(await countStatements(200)).toBe(await countStatements(2));
+      expect(await countBatchStatements(200)).toBe(await countBatchStatements(2));
     },
   );
 });

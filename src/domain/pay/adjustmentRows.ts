@@ -3,6 +3,7 @@ import { match } from 'ts-pattern';
 import { findRateOn } from './findRateOn';
 import type { PayInput } from './payInput';
 import type { PayslipRow } from './payLine';
+import { TENTHS_PER_DAY } from '../absences/expandAbsence';
 import { type Money, multiplyAndRound } from '../money';
 import { type AbsenceKind, ADJUSTMENT_KINDS, type MoneyAdjustmentKind } from '../records';
 
@@ -26,7 +27,7 @@ function createAbsenceRows({ period, rates, absences }: PayInput, basePay: Money
   const rows: PayslipRow[] = [];
   let remainingBasePay = basePay;
   for (const [rate, dayTenths] of dayTenthsByRate) {
-    const fullAmount = multiplyAndRound([dayTenths, rate], workdaysPerMonth * 10);
+    const fullAmount = multiplyAndRound([dayTenths, rate], workdaysPerMonth * TENTHS_PER_DAY);
     const amount = Math.min(fullAmount, remainingBasePay);
     const isCapped = amount < fullAmount;
     rows.push({ kind: 'absence', dayTenths, rate, workdaysPerMonth, isCapped, amount });

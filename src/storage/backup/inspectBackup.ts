@@ -1,11 +1,10 @@
 import { discardStagedRestore } from './discardStagedRestore';
 import { importRecords } from './importRecords';
-import { getPhotoEntryName, type Manifest } from './manifest';
+import { getPhotoEntryName } from './manifest';
 import { openBackupArchive } from './openBackupArchive';
 import { createProgressCounter, type ProgressListener } from './progress';
 import { runOnStagedDatabase } from './runOnStagedDatabase';
-import type { Schema } from '../../database/schema';
-import type { RecordCounts } from '../../database/settings/countRecords';
+import { countRecords, type RecordCounts } from '../../database/settings/countRecords';
 import { getSettings } from '../../database/settings/getSettings';
 import { updateSettings } from '../../database/settings/updateSettings';
 import type { Timestamp } from '../../domain/clock';
@@ -14,22 +13,6 @@ import { PICKED_BACKUP_PATH, STAGED_PHOTO_DIRECTORY } from '../paths';
 import { finishPendingOperation } from '../pendingOperation';
 
 export type BackupSummary = RecordCounts & { createdAt: Timestamp; businessName: string | null };
-
-function summarizeBackup(manifest: Manifest, businessName: string | null): BackupSummary {
-  const getRowCount = (tableName: keyof Schema): number =>
-    manifest.tables.find(({ name }) => name === tableName)?.rowCount ?? 0;
-  return {
-    createdAt: manifest.createdAt,
-    businessName,
-    workerCount: getRowCount('worker'),
-    periodCount: getRowCount('period'),
-    shiftCount: getRowCount('shift'),
-    pieceEntryCount: getRowCount('pieceEntry'),
-    adjustmentCount: getRowCount('adjustment') + getRowCount('absence'),
-    equipmentCount: getRowCount('equipment'),
-    photoCount: manifest.photos.length,
-  };
-}
 
 async function stageBackup(
   services: DeviceServices,
@@ -45,13 +28,15 @@ async function stageBackup(
     const bytes = await readEntry(getPhotoEntryName(fileName));
     await services.files.write(`${STAGED_PHOTO_DIRECTORY}/${fileName}`, bytes);
   }
-  const { businessName } = await runOnStagedDatabase(services, async (staged) => {
+  const summary = await runOnStagedDatabase(services, async (staged) => {
     await importRecords(staged.database, { manifest, readEntry });
     await updateSettings(staged, { lastBackupAt: manifest.createdAt });
-    return getSettings(staged);
+    const { businessName } = await getSettings(staged);
+    return { ...(await countRecords(staged)), businessName };
   });
   await services.files.delete(PICKED_BACKUP_PATH);
-  return summarizeBackup(manifest, businessName);
+  // The manifest omits a referenced photo whose file was missing.
+  return { ...summary, createdAt: manifest.createdAt, photoCount: manifest.photos.length };
 }
 
 /**
