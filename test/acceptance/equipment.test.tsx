@@ -1,8 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import { createTestDatabase } from '../support/createTestDatabase';
+import { disableNetwork } from '../support/disableNetwork';
 import { insertWorker } from '../support/insertRecords';
 import { renderApp } from '../support/renderApp';
+import { addEquipment, submitHandover } from '../support/userFlows';
+
+disableNetwork();
 
 describe('Equipment acceptance checks', () => {
   it('9. shows a handover in the list and as one move in the history', async () => {
@@ -10,14 +14,14 @@ describe('Equipment acceptance checks', () => {
     await insertWorker(context, { name: 'Amina Yusuf' });
     await insertWorker(context, { name: 'Bohdan Koval' });
     const user = await renderApp(context);
-    await user.press('Equipment', 'Add item');
-    await user.fill('Name', 'Rotary hammer');
-    await user.fill('Location', 'Site 1');
-    await user.press('Responsible worker', 'Amina Yusuf', 'Save item');
+    await addEquipment(user, {
+      name: 'Rotary hammer',
+      location: 'Site 1',
+      workerName: 'Amina Yusuf',
+    });
+    await user.press('Equipment', 'Rotary hammer');
 
-    await user.press('Rotary hammer', 'Move / hand over');
-    await user.fill('Location', 'Warehouse');
-    await user.press('Responsible worker', 'Bohdan Koval', 'Save move');
+    await submitHandover(user, { location: 'Warehouse', workerName: 'Bohdan Koval' });
 
     expect(screen.getAllByLabelText(/→/)).toHaveLength(1);
     expect(
