@@ -74,7 +74,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['{src,dev}/**/*.{ts,tsx}'],
+    files: ['{src,dev,bench}/**/*.{ts,tsx}'],
     ignores: TEST_FILES,
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],

@@ -11,7 +11,7 @@ import {
 } from './fakes/createFakeAuthentication';
 import { createFakeCamera, type FakeCamera } from './fakes/createFakeCamera';
 import { createFakeCrashReporter } from './fakes/createFakeCrashReporter';
-import { createFakeFiles } from './fakes/createFakeFiles';
+import { createFakeFiles, type FakeFiles } from './fakes/createFakeFiles';
 import { createFakePrinting } from './fakes/createFakePrinting';
 import { createFakeSharing, type FakeSharing } from './fakes/createFakeSharing';
 import { createFakeSystemSettings } from './fakes/createFakeSystemSettings';
@@ -25,6 +25,7 @@ import type { DeviceServices } from '../src/services/deviceServices';
 
 export type PreviewDevice = DeviceServices & {
   faults: FaultInjector;
+  files: FakeFiles;
   sharing: FakeSharing;
   camera: FakeCamera;
   authentication: FakeAuthentication;

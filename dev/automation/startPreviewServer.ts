@@ -19,7 +19,7 @@ async function findFreePort(): Promise<number> {
 
 async function waitForBundle(url: string): Promise<void> {
   for (let attempt = 0; attempt < STARTUP_ATTEMPT_COUNT; attempt++) {
-    const response = await fetch(url + BUNDLE_PATH).catch(() => null);
+    const response = await fetch(url).catch(() => null);
     const body = await response?.text();
     if (response?.ok) {
       return;
@@ -33,9 +33,9 @@ async function waitForBundle(url: string): Promise<void> {
 }
 
 /** Starts a dev server on a free port, unless PREVIEW_URL names one that is running. */
-export async function startPreviewServer(): Promise<PreviewServer> {
+export async function startPreviewServer(bundlePath = BUNDLE_PATH): Promise<PreviewServer> {
   if (process.env.PREVIEW_URL) {
-    await waitForBundle(process.env.PREVIEW_URL);
+    await waitForBundle(process.env.PREVIEW_URL + bundlePath);
     return { url: process.env.PREVIEW_URL, stop() {} };
   }
   const port = await findFreePort();
@@ -50,6 +50,6 @@ export async function startPreviewServer(): Promise<PreviewServer> {
   const server = { url: `http://localhost:${port}`, stop: () => void child.kill() };
   process.once('exit', server.stop);
   child.unref();
-  await waitForBundle(server.url);
+  await waitForBundle(server.url + bundlePath);
   return server;
 }
