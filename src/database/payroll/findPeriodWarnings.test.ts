@@ -1,4 +1,4 @@
-import { findPeriodWarnings } from './findPeriodWarnings';
+import { getPeriodDetail } from './getPeriodDetail';
 import {
   insertAdjustment,
   insertPieceEntry,
@@ -7,13 +7,16 @@ import {
 } from '../../../test/support/insertRecords';
 import { createDebtFixture, createSalaryFixture } from '../../../test/support/payrollFixtures';
 
+const listWarnings = async (context, periodId) =>
+  (await getPeriodDetail(context, periodId)).warnings;
+
 describe('findPeriodWarnings', () => {
   it('reports a negative net', async () => {
     const { context, periodId, workerId } = await createSalaryFixture();
     await insertShift(context, { workerId });
     await insertAdjustment(context, { workerId, kind: 'advance', amount: 171_000 });
 
-    expect(await findPeriodWarnings(context, periodId)).toMatchObject([
+    expect(await listWarnings(context, periodId)).toMatchObject([
       { kind: 'negativeNet', net: -6000, workerId, worker: { name: 'Amina Yusuf' } },
     ]);
   });
@@ -21,7 +24,7 @@ describe('findPeriodWarnings', () => {
   it('reports an active worker with nothing logged', async () => {
     const { context, periodId, workerId } = await createSalaryFixture();
 
-    expect(await findPeriodWarnings(context, periodId)).toMatchObject([
+    expect(await listWarnings(context, periodId)).toMatchObject([
       { kind: 'nothingLogged', workerId },
     ]);
   });
@@ -29,7 +32,7 @@ describe('findPeriodWarnings', () => {
   it('skips an archived worker with nothing logged', async () => {
     const { context, periodId } = await createSalaryFixture({ archivedAt: 1 });
 
-    expect(await findPeriodWarnings(context, periodId)).toEqual([]);
+    expect(await listWarnings(context, periodId)).toEqual([]);
   });
 
   it.each([
@@ -39,7 +42,7 @@ describe('findPeriodWarnings', () => {
     const { context, periodId, workerId } = await createSalaryFixture({ payType, baseRate: 0 });
     await insertShift(context, { workerId });
 
-    expect(await findPeriodWarnings(context, periodId)).toMatchObject(expectedWarnings);
+    expect(await listWarnings(context, periodId)).toMatchObject(expectedWarnings);
   });
 
   it('reports the first zero-price entry of a worker and work type', async () => {
@@ -48,7 +51,7 @@ describe('findPeriodWarnings', () => {
     await insertPieceEntry(context, values);
     const firstEntry = await insertPieceEntry(context, { ...values, date: '2027-01-04' });
 
-    expect(await findPeriodWarnings(context, periodId)).toMatchObject([
+    expect(await listWarnings(context, periodId)).toMatchObject([
       { kind: 'zeroPrice', pieceEntryId: firstEntry.id },
     ]);
   });
@@ -58,7 +61,7 @@ describe('findPeriodWarnings', () => {
     await insertShift(context, { workerId, date: '2027-01-11', start: '06:00', end: '22:00' });
     const longShift = await insertShift(context, { workerId, start: '06:00', end: '22:01' });
 
-    expect(await findPeriodWarnings(context, periodId)).toMatchObject([
+    expect(await listWarnings(context, periodId)).toMatchObject([
       { kind: 'longShift', shiftId: longShift.id, workedMinutes: 961 },
     ]);
   });
@@ -66,6 +69,6 @@ describe('findPeriodWarnings', () => {
   it('reports nothing for a closed period', async () => {
     const { context, periodId } = await createDebtFixture();
 
-    expect(await findPeriodWarnings(context, periodId)).toEqual([]);
+    expect(await listWarnings(context, periodId)).toEqual([]);
   });
 });

@@ -1,10 +1,9 @@
-import { listPayInputs } from './listPayInputs';
 import { getRequired, indexById } from '../../domain/collections';
+import type { PayInput } from '../../domain/pay/payInput';
 import type { PayrollWorker } from '../../domain/pay/payroll';
 import { findLineWarnings, type PayWarning } from '../../domain/pay/payWarnings';
 import { LONG_SHIFT_MINUTES } from '../../domain/shifts/shiftLength';
-import { getPeriod } from '../periods/findPeriod';
-import { type DatabaseContext, runTransaction } from '../transaction';
+import type { DatabaseContext } from '../transaction';
 
 export type PeriodWarning = PayWarning & { workerId: string; worker: PayrollWorker };
 
@@ -33,37 +32,26 @@ async function findEntryWarnings(
   ];
 }
 
-/** Returns what to review before closing; a closed period has no warnings. */
-export function findPeriodWarnings(
+/** Returns what to review before closing the open period that `inputs` belong to. */
+export async function findPeriodWarnings(
   context: DatabaseContext,
-  periodId: string,
+  { periodId, inputs }: { periodId: string; inputs: readonly PayInput[] },
 ): Promise<PeriodWarning[]> {
-  return runTransaction(
-    context,
-    async (context) => {
-      const period = await getPeriod(context, periodId);
-      if (period.status === 'closed') {
-        return [];
-      }
-      const inputs = await listPayInputs(context, { periods: [period] });
-      const workerIds = inputs.map(({ workerId }) => workerId);
-      const workersById = indexById(
-        await context.database
-          .selectFrom('worker')
-          .select(['id', 'number', 'name', 'role', 'archivedAt'])
-          .where('id', 'in', workerIds)
-          .execute(),
-      );
-      const lineWarnings = inputs.flatMap((input) => {
-        const { workerId } = input;
-        const warnings = findLineWarnings(input, getRequired(workersById, workerId));
-        return warnings.map((warning) => ({ ...warning, workerId }));
-      });
-      return [...lineWarnings, ...(await findEntryWarnings(context, periodId))].map((warning) => {
-        const { archivedAt, ...worker } = getRequired(workersById, warning.workerId);
-        return { ...warning, worker };
-      });
-    },
-    'read only',
+  const workerIds = inputs.map(({ workerId }) => workerId);
+  const workersById = indexById(
+    await context.database
+      .selectFrom('worker')
+      .select(['id', 'number', 'name', 'role', 'archivedAt'])
+      .where('id', 'in', workerIds)
+      .execute(),
   );
+  const lineWarnings = inputs.flatMap((input) => {
+    const { workerId } = input;
+    const warnings = findLineWarnings(input, getRequired(workersById, workerId));
+    return warnings.map((warning) => ({ ...warning, workerId }));
+  });
+  return [...lineWarnings, ...(await findEntryWarnings(context, periodId))].map((warning) => {
+    const { archivedAt, ...worker } = getRequired(workersById, warning.workerId);
+    return { ...warning, worker };
+  });
 }

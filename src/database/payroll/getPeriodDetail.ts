@@ -1,5 +1,6 @@
 import { findPeriodWarnings, type PeriodWarning } from './findPeriodWarnings';
-import { getPeriodPayroll } from './getPeriodPayroll';
+import { listPayInputs } from './listPayInputs';
+import { listPeriodPayrolls } from './listPeriodPayrolls';
 import type { PeriodPayroll } from '../../domain/pay/payroll';
 import { getPeriodPosition, type PeriodPosition } from '../periods/getPeriodPosition';
 import { type DatabaseContext, runTransaction } from '../transaction';
@@ -16,16 +17,20 @@ export function getPeriodDetail(
     async (context) => {
       const period = await context.database
         .selectFrom('period')
-        .select('startDate')
+        .selectAll()
         .where('id', '=', periodId)
         .executeTakeFirst();
       if (!period) {
         return null;
       }
+      const scope = { periods: [period] };
+      const isOpen = period.status === 'open';
+      const inputs = isOpen ? await listPayInputs(context, scope) : [];
+      const [payroll] = await listPeriodPayrolls(context, scope, inputs);
       return {
-        ...(await getPeriodPayroll(context, periodId)),
+        ...(payroll as PeriodPayroll),
         position: await getPeriodPosition(context, period.startDate),
-        warnings: await findPeriodWarnings(context, periodId),
+        warnings: isOpen ? await findPeriodWarnings(context, { periodId, inputs }) : [],
       };
     },
     'read only',

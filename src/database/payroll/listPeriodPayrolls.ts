@@ -1,4 +1,5 @@
-import { calculatePayLines, listSnapshotLines } from './payLines';
+import { listPayInputs } from './listPayInputs';
+import { calculateKeyedLine, listSnapshotLines } from './payLines';
 import {
   createScopeFilter,
   filterScopeByStatus,
@@ -9,6 +10,7 @@ import {
 import { getRequired, groupBy, indexById } from '../../domain/collections';
 import { sumBy } from '../../domain/money';
 import { calculateBalance, sumBalances } from '../../domain/pay/balance';
+import type { PayInput } from '../../domain/pay/payInput';
 import type { PayrollLine, PeriodPayroll } from '../../domain/pay/payroll';
 import { sumPayTotals, ZERO_PAY_TOTALS } from '../../domain/pay/payTotals';
 import type { DatabaseContext } from '../transaction';
@@ -19,16 +21,19 @@ function listWorkerIds(keys: readonly PayLineKey[]): string[] {
 
 /**
  * Returns one payroll per period of `scope`, with lines in worker number order: the snapshot of a
- * closed period, the calculation of an open one. Call it inside a transaction.
+ * closed period, the calculation of an open one. Call it inside a transaction. A caller that has
+ * already read the inputs of the open periods passes them as `openInputs`.
  */
 export async function listPeriodPayrolls(
   context: DatabaseContext,
   scope: PayScope,
+  openInputs?: readonly PayInput[],
 ): Promise<PeriodPayroll[]> {
   const { database } = context;
+  const inputs = openInputs ?? (await listPayInputs(context, filterScopeByStatus(scope, 'open')));
   const payLines = [
     ...(await listSnapshotLines(context, filterScopeByStatus(scope, 'closed'))),
-    ...(await calculatePayLines(context, filterScopeByStatus(scope, 'open'))),
+    ...inputs.map(calculateKeyedLine),
   ];
   const scopePayments = await database
     .selectFrom('payment')

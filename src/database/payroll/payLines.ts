@@ -1,17 +1,21 @@
 import { listPayInputs } from './listPayInputs';
 import { createScopeFilter, type PayLineKey, type PayScope } from './payScope';
 import { calculatePayLine } from '../../domain/pay/calculatePayLine';
+import type { PayInput } from '../../domain/pay/payInput';
 import type { PayLine, PayslipRow } from '../../domain/pay/payLine';
 import { PAY_COLUMNS } from '../../domain/pay/payTotals';
 import type { DatabaseContext } from '../transaction';
+
+export function calculateKeyedLine(input: PayInput): PayLine & PayLineKey {
+  return { ...calculatePayLine(input), periodId: input.period.id };
+}
 
 /** Calculates from the stored rates and entries, whatever the status of the periods. */
 export async function calculatePayLines(
   context: DatabaseContext,
   scope: PayScope,
 ): Promise<(PayLine & PayLineKey)[]> {
-  const inputs = await listPayInputs(context, scope);
-  return inputs.map((input) => ({ ...calculatePayLine(input), periodId: input.period.id }));
+  return (await listPayInputs(context, scope)).map(calculateKeyedLine);
 }
 
 /** Reads the lines that were written at close. */
