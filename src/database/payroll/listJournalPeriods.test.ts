@@ -1,5 +1,4 @@
-import { listChartPeriods } from './listChartPeriods';
-import { listJournalPeriods } from './listJournalPeriods';
+import { listJournalPeriods, selectChartPeriods } from './listJournalPeriods';
 import {
   createClosedSalaryFixture,
   createDebtFixture,
@@ -40,6 +39,7 @@ describe('listJournalPeriods', () => {
 
   it('ends a page after six open periods and continues from the cursor', async () => {
     const { context } = await createSalaryFixture();
+    context.clock.setTime('2027-08-01T12:00:00Z');
     await resolvePeriodId(context, '2027-08-01');
     const { nextCursor } = await listJournalPeriods(context);
 
@@ -58,13 +58,13 @@ describe('listJournalPeriods', () => {
   });
 });
 
-describe('listChartPeriods', () => {
+describe('selectChartPeriods', () => {
   it('returns the six periods through today, oldest first', async () => {
     const { context } = await createSalaryFixture({ startDate: '2026-12-01' });
     await resolvePeriodId(context, '2026-03-01');
     await resolvePeriodId(context, '2027-03-01');
 
-    const periods = await listChartPeriods(context);
+    const periods = selectChartPeriods((await listJournalPeriods(context)).items, '2027-01-15');
 
     expect(periods.map((period) => period.earnedAmount)).toEqual([0, 0, 0, 0, 165_000, 165_000]);
   });

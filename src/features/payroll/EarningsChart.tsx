@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { CHART_PERIOD_COUNT } from '../../database/payroll/listChartPeriods';
+import { CHART_PERIOD_COUNT } from '../../database/payroll/listJournalPeriods';
 import type { PeriodSummary } from '../../database/payroll/summarizePeriods';
 import { getDateParts } from '../../domain/dates';
 import { sumBy } from '../../domain/money';

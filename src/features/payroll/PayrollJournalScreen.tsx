@@ -3,8 +3,7 @@ import { type ReactNode, useMemo } from 'react';
 
 import { EarningsChart } from './EarningsChart';
 import { JournalRow } from './JournalRow';
-import { listChartPeriods } from '../../database/payroll/listChartPeriods';
-import { listJournalPeriods } from '../../database/payroll/listJournalPeriods';
+import { listJournalPeriods, selectChartPeriods } from '../../database/payroll/listJournalPeriods';
 import type { PeriodSummary } from '../../database/payroll/summarizePeriods';
 import { groupBy } from '../../domain/collections';
 import { getDateParts } from '../../domain/dates';
@@ -12,7 +11,7 @@ import { GroupedList, type ListSection } from '../../ui/list/GroupedList';
 import { Screen } from '../../ui/screen/Screen';
 import { NoWorkersState } from '../shared/NoWorkersState';
 import { QueryFallback } from '../shared/QueryFallback';
-import { useDatabaseQuery } from '../shared/useDatabaseQuery';
+import { useToday } from '../shared/TodayProvider';
 import { useExportMenu } from '../shared/useExportMenu';
 import { usePagedQuery } from '../shared/usePagedQuery';
 
@@ -24,17 +23,14 @@ function groupByYear(periods: readonly PeriodSummary[]): ListSection<PeriodSumma
 export function PayrollJournalScreen(): ReactNode {
   const { t } = useLingui();
   const periodsQuery = usePagedQuery(listJournalPeriods, {});
-  const chartQuery = useDatabaseQuery(listChartPeriods);
+  const today = useToday();
   const exportMenu = useExportMenu(null);
   const periods = periodsQuery.data;
   const sections = useMemo(() => groupByYear(periods ?? []), [periods]);
 
   const title = t`Payroll journal`;
-  if (!periods || !chartQuery.data) {
-    const queries = [periodsQuery, chartQuery];
-    const isError = queries.some((query) => query.isError);
-    const retry = (): void => queries.forEach((query) => query.retry());
-    return <QueryFallback title={title} query={{ ...chartQuery, isError, retry }} />;
+  if (!periods) {
+    return <QueryFallback title={title} query={periodsQuery} />;
   }
   if (periods.length === 1 && periods[0]?.status === 'open' && periods[0].workerCount === 0) {
     return (
@@ -46,7 +42,7 @@ export function PayrollJournalScreen(): ReactNode {
   return (
     <Screen title={title} layout="fixed" headerAction={exportMenu.openAction}>
       <GroupedList
-        header={<EarningsChart periods={chartQuery.data} />}
+        header={<EarningsChart periods={selectChartPeriods(periods, today)} />}
         sections={sections}
         getKey={(period) => period.id}
         renderItem={(period) => <JournalRow period={period} />}
