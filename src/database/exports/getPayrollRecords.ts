@@ -1,3 +1,4 @@
+import { assertWorkbookSize } from './assertWorkbookSize';
 import type { DateRange } from '../../domain/dates';
 import { buildTimeSheet } from '../../domain/entries/buildTimeSheet';
 import type { PayrollRecords } from '../../domain/pay/payrollRecords';
@@ -20,6 +21,7 @@ async function readPayrollRecords(
     .where('endDate', '<=', range.endDate)
     .orderBy('endDate')
     .execute();
+  await assertWorkbookSize(context, periods);
   const payrolls = await listPeriodPayrolls(context, { periods });
   const workerIds = payrolls.flatMap(({ lines }) => lines.map(({ workerId }) => workerId));
   const workers = await database

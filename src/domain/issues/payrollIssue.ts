@@ -9,6 +9,7 @@ type ClosedPeriodIssue = DateRange & {
 
 export type PayrollIssue =
   | ClosedPeriodIssue
+  | { code: 'workbookTooLarge'; maxEntryCount: number }
   | { code: 'debtPeriodOpen' }
   | { code: 'overpaymentCarried' }
   | { code: 'paymentNotRestorable' };

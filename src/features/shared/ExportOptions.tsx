@@ -5,6 +5,9 @@ import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 
 import { EXPORT_FAILURE_MESSAGE } from './useExportContext';
+import { ValidationError } from '../../domain/ValidationError';
+import { describeIssue } from '../../i18n/errors/describeError';
+import { useFormatter } from '../../i18n/FormatterProvider';
 import type { ExportDocument } from '../../services/exportDocument';
 import { useServices } from '../../services/ServicesContext';
 import { shareExport } from '../../storage/shareExport';
@@ -28,12 +31,13 @@ type ExportOptionsProps = {
   onFinish: () => void;
 };
 
-type Attempt = { option: ExportOption; status: 'running' | 'failed' };
+type Attempt = { option: ExportOption; status: 'running' | 'failed'; error?: unknown };
 
 /** The content of an export sheet, with the progress or failure of the chosen option. */
 export function ExportOptions({ options, onFinish }: ExportOptionsProps): ReactNode {
   const { t } = useLingui();
   const colors = useColors();
+  const formatter = useFormatter();
   const services = useServices();
   const [attempt, setAttempt] = useState<Attempt | null>(null);
   // Blocks a double tap. Unmounting resets it, which cancels a document that is not yet shared.
@@ -57,14 +61,15 @@ export function ExportOptions({ options, onFinish }: ExportOptionsProps): ReactN
         await shareExport(services, document);
         onFinish();
       }
-    } catch {
+    } catch (error) {
       services.playHaptic('error');
-      setAttempt({ option, status: 'failed' });
+      setAttempt({ option, status: 'failed', error });
     } finally {
       isRunningRef.current = false;
     }
   }
 
+  const issue = attempt?.error instanceof ValidationError ? attempt.error.issue : null;
   return (
     <>
       <RowCard>
@@ -83,7 +88,8 @@ export function ExportOptions({ options, onFinish }: ExportOptionsProps): ReactN
           );
         })}
       </RowCard>
-      {attempt?.status === 'failed' && (
+      {issue && <Banner tone="danger" message={describeIssue(issue, formatter)} />}
+      {attempt?.status === 'failed' && !issue && (
         <>
           <Banner tone="danger" message={t(EXPORT_FAILURE_MESSAGE)} />
           <Button label={t`Retry`} icon={RotateCw} onPress={() => shareOption(attempt.option)} />

@@ -16,6 +16,10 @@ export const PAYROLL_MESSAGES: IssueMessages<PayrollIssue> = {
     const period = formatDateRange(issue, 'withYear');
     return msg`A debt was carried over to ${period}, which is closed. Reopen that period first.`;
   },
+  workbookTooLarge({ maxEntryCount }, { formatDecimal }) {
+    const maxCount = formatDecimal(maxEntryCount, 0);
+    return msg`This year has too many entries for one workbook (the limit is ${maxCount}). Open each period and export it from there.`;
+  },
   debtPeriodOpen: () => msg`Close this period before carrying a debt over.`,
   overpaymentCarried: () =>
     msg`This payment is part of a debt that was carried over to the next period. Undo the carry-over first.`,
