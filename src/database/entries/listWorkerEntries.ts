@@ -1,14 +1,15 @@
 import type { EntryFilter } from './entryFilter';
 import { type CalendarDate, getDayDifference } from '../../domain/dates';
+import type { ShiftWithOvertime } from '../../domain/shifts/shiftOvertime';
 import { type AbsenceListItem, selectAbsenceGroups } from '../absences/listAbsenceGroups';
 import { type AdjustmentListItem, selectAdjustments } from '../adjustments/listAdjustments';
 import { type PieceEntryListItem, selectPieceEntries } from '../piecework/listPieceEntries';
-import { selectShifts, type ShiftListItem } from '../shifts/listShifts';
+import { selectShifts } from '../shifts/listShifts';
 import { type DatabaseContext, runTransaction } from '../transaction';
 
 /** An absence's `id` and `date` are its `groupId` and `startDate`. */
 export type WorkerEntry =
-  | ({ type: 'shift' } & ShiftListItem)
+  | ({ type: 'shift' } & ShiftWithOvertime)
   | ({ type: 'pieceEntry' } & PieceEntryListItem)
   | ({ type: 'adjustment' } & AdjustmentListItem)
   | ({ type: 'absence'; id: string; date: CalendarDate } & AbsenceListItem);

@@ -1,15 +1,10 @@
 import { sql } from 'kysely';
 
 import type { PieceEntry, Unit } from '../../domain/records';
-import {
-  type EntryFilter,
-  matchEntries,
-  WORKER_COLUMNS,
-  type WorkerColumns,
-} from '../entries/entryFilter';
+import { type EntryFilter, matchEntries } from '../entries/entryFilter';
 import type { DatabaseContext } from '../transaction';
 
-export type PieceEntryListItem = PieceEntry & WorkerColumns & { workTypeName: string; unit: Unit };
+export type PieceEntryListItem = PieceEntry & { workTypeName: string; unit: Unit };
 
 export type PieceEntryList = { entries: PieceEntryListItem[]; hasMore: boolean };
 
@@ -22,10 +17,9 @@ export function selectPieceEntries(
 ): Promise<PieceEntryListItem[]> {
   const query = database
     .selectFrom('pieceEntry')
-    .innerJoin('worker', 'worker.id', 'pieceEntry.workerId')
     .innerJoin('workType', 'workType.id', 'pieceEntry.workTypeId')
     .selectAll('pieceEntry')
-    .select([...WORKER_COLUMNS, 'workType.name as workTypeName', 'workType.unit'])
+    .select(['workType.name as workTypeName', 'workType.unit'])
     .where(matchEntries('pieceEntry', filter))
     .orderBy('pieceEntry.date', 'desc')
     .orderBy('pieceEntry.createdAt', 'desc')

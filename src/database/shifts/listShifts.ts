@@ -1,20 +1,13 @@
 import { addOvertimeMinutes, type ShiftWithOvertime } from '../../domain/shifts/shiftOvertime';
-import {
-  type EntryFilter,
-  matchEntries,
-  WORKER_COLUMNS,
-  type WorkerColumns,
-} from '../entries/entryFilter';
+import { type EntryFilter, matchEntries } from '../entries/entryFilter';
 import { listRatesInRange } from '../entries/listRatesInRange';
 import { getPeriod } from '../periods/findPeriod';
 import type { DatabaseContext } from '../transaction';
 
-export type ShiftListItem = ShiftWithOvertime & WorkerColumns;
-
 export async function selectShifts(
   context: DatabaseContext,
   filter: EntryFilter,
-): Promise<ShiftListItem[]> {
+): Promise<ShiftWithOvertime[]> {
   const period = await getPeriod(context, filter.periodId);
   const rates = await listRatesInRange(
     context,
@@ -23,9 +16,7 @@ export async function selectShifts(
   );
   const shifts = await context.database
     .selectFrom('shift')
-    .innerJoin('worker', 'worker.id', 'shift.workerId')
     .selectAll('shift')
-    .select(WORKER_COLUMNS)
     .where(matchEntries('shift', filter))
     .orderBy('shift.date', 'desc')
     .orderBy('shift.startMinute')
@@ -34,6 +25,9 @@ export async function selectShifts(
 }
 
 /** Returns the period's shifts, newest date first and by start time within a date. */
-export function listShifts(context: DatabaseContext, periodId: string): Promise<ShiftListItem[]> {
+export function listShifts(
+  context: DatabaseContext,
+  periodId: string,
+): Promise<ShiftWithOvertime[]> {
   return selectShifts(context, { periodId });
 }

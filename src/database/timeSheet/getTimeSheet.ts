@@ -1,33 +1,24 @@
 import { buildTimeSheet, type TimeSheet } from '../../domain/entries/buildTimeSheet';
-import type { Period, Worker } from '../../domain/records';
-import { ENTRY_TABLES } from '../entries/entryRows';
+import type { Worker } from '../../domain/records';
 import { listRatesInRange } from '../entries/listRatesInRange';
 import { getPeriod } from '../periods/findPeriod';
 import { listShifts } from '../shifts/listShifts';
 import { type DatabaseContext, runTransaction } from '../transaction';
 
+/** Shifts and piece entries need no condition of their own: employment dates cover them. */
 function listPeriodWorkers(
   { database }: DatabaseContext,
-  { startDate, endDate }: Period,
+  periodId: string,
   employedWorkerIds: readonly string[],
 ): Promise<Worker[]> {
+  const entryWorkerIds = (['adjustment', 'absence'] as const).map((table) =>
+    database.selectFrom(table).select('workerId').where('periodId', '=', periodId),
+  );
   return database
     .selectFrom('worker')
     .selectAll()
     .where((builder) =>
-      builder.or([
-        builder('id', 'in', employedWorkerIds),
-        ...ENTRY_TABLES.map((table) =>
-          builder.exists(
-            builder
-              .selectFrom(table)
-              .select('date')
-              .whereRef('workerId', '=', 'worker.id')
-              .where('date', '>=', startDate)
-              .where('date', '<=', endDate),
-          ),
-        ),
-      ]),
+      builder.or([employedWorkerIds, ...entryWorkerIds].map((ids) => builder('id', 'in', ids))),
     )
     .orderBy('number')
     .execute();
@@ -37,7 +28,7 @@ async function readTimeSheet(context: DatabaseContext, periodId: string): Promis
   const period = await getPeriod(context, periodId);
   const rates = await listRatesInRange(context, period);
   const employedWorkerIds = rates.map(({ workerId }) => workerId);
-  const workers = await listPeriodWorkers(context, period, employedWorkerIds);
+  const workers = await listPeriodWorkers(context, periodId, employedWorkerIds);
   const shifts = await listShifts(context, periodId);
   const absences = await context.database
     .selectFrom('absence')

@@ -2,7 +2,7 @@ import { groupBy } from '../collections';
 import type { Worker } from '../records';
 import { filterBySearch, getComparisonKey } from '../text';
 
-type NamedWorker = Pick<Worker, 'id' | 'number' | 'name'>;
+export type NamedWorker = Pick<Worker, 'id' | 'number' | 'name'>;
 
 /** Returns the first and the last word that start with a letter, which skips "(driver)" or "2". */
 function splitName(name: string): { firstWord: string; lastWord: string | undefined } {

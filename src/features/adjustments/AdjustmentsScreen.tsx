@@ -8,8 +8,9 @@ import { KindSegments } from './KindSegments';
 import { type AbsenceListItem, listAbsenceGroups } from '../../database/absences/listAbsenceGroups';
 import { listAdjustments } from '../../database/adjustments/listAdjustments';
 import type { DatabaseContext } from '../../database/transaction';
-import { listWorkers } from '../../database/workers/listWorkers';
-import type { MoneyAdjustment, Period, Worker } from '../../domain/records';
+import { listWorkerNames } from '../../database/workers/listWorkerNames';
+import type { MoneyAdjustment, Period } from '../../domain/records';
+import type { NamedWorker } from '../../domain/workers/workerNames';
 import { useFormatter } from '../../i18n/FormatterProvider';
 import { joinDetails } from '../../i18n/joinDetails';
 import { ABSENCE_KIND_LABELS } from '../../i18n/labels';
@@ -29,7 +30,7 @@ import { WorkerAvatar } from '../shared/WorkerAvatar';
 type PeriodAdjustments = {
   adjustments: MoneyAdjustment[];
   absences: AbsenceListItem[];
-  workers: Worker[];
+  workers: NamedWorker[];
 };
 
 type ListItem = MoneyAdjustment | AbsenceListItem;
@@ -41,7 +42,7 @@ async function loadAdjustments(
   return {
     adjustments: await listAdjustments(context, period.id),
     absences: await listAbsenceGroups(context, period.id),
-    workers: await listWorkers(context),
+    workers: await listWorkerNames(context),
   };
 }
 

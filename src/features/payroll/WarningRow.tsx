@@ -5,10 +5,11 @@ import { match } from 'ts-pattern';
 
 import type { PayWarning } from '../../domain/pay/payWarnings';
 import type { Period } from '../../domain/records';
+import type { NamedWorker } from '../../domain/workers/workerNames';
 import { useFormatter } from '../../i18n/FormatterProvider';
 import { ListRow, type ListRowProps } from '../../ui/list/ListRow';
 import { useNetValue } from '../shared/useNetValue';
-import type { Labeled, NamedWorker } from '../shared/useWorkerDirectory';
+import type { Labeled } from '../shared/useWorkerDirectory';
 import { WorkerAvatar } from '../shared/WorkerAvatar';
 
 type WarningRowProps = { warning: PayWarning; worker: Labeled<NamedWorker>; period: Period };

@@ -11,9 +11,10 @@ import {
 } from '../../database/piecework/listPieceEntries';
 import { listPieceDayTotals, type PieceDayTotal } from '../../database/piecework/pieceTotals';
 import type { DatabaseContext } from '../../database/transaction';
-import { listWorkers } from '../../database/workers/listWorkers';
+import { listWorkerNames } from '../../database/workers/listWorkerNames';
 import { groupBy } from '../../domain/collections';
-import type { Period, Worker } from '../../domain/records';
+import type { Period } from '../../domain/records';
+import type { NamedWorker } from '../../domain/workers/workerNames';
 import type { Formatter } from '../../i18n/createFormatter';
 import { useFormatter } from '../../i18n/FormatterProvider';
 import { joinDetails } from '../../i18n/joinDetails';
@@ -35,7 +36,7 @@ import { WorkerAvatar } from '../shared/WorkerAvatar';
 // In a narrower row, the name and the arithmetic fit side by side only without the avatar.
 const MIN_WIDTH_FOR_AVATARS = 360;
 
-type Piecework = PieceEntryList & { dayTotals: PieceDayTotal[]; workers: Worker[] };
+type Piecework = PieceEntryList & { dayTotals: PieceDayTotal[]; workers: NamedWorker[] };
 
 async function loadPiecework(
   context: DatabaseContext,
@@ -45,7 +46,7 @@ async function loadPiecework(
   return {
     ...(await listPieceEntries(context, { periodId: period.id, limit })),
     dayTotals: await listPieceDayTotals(context, period.id),
-    workers: await listWorkers(context),
+    workers: await listWorkerNames(context),
   };
 }
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import type { NamedWorker } from './useWorkerDirectory';
+import type { NamedWorker } from '../../domain/workers/workerNames';
 import { getInitials } from '../../domain/workers/workerNames';
 import { Avatar } from '../../ui/Avatar';
 import type { Tone } from '../../ui/theme';

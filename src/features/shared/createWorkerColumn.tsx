@@ -1,7 +1,8 @@
 import { msg } from '@lingui/core/macro';
 import { StyleSheet } from 'react-native';
 
-import type { Labeled, NamedWorker } from './useWorkerDirectory';
+import type { Labeled } from './useWorkerDirectory';
+import type { NamedWorker } from '../../domain/workers/workerNames';
 import { getShortName, getWorkerLabels } from '../../domain/workers/workerNames';
 import type { Formatter } from '../../i18n/createFormatter';
 import { estimateTextWidth } from '../../ui/estimateTextWidth';

@@ -1,11 +1,8 @@
 import { useMemo } from 'react';
 
 import { getRequired, indexById } from '../../domain/collections';
-import type { Worker } from '../../domain/records';
-import { getWorkerLabels } from '../../domain/workers/workerNames';
+import { getWorkerLabels, type NamedWorker } from '../../domain/workers/workerNames';
 import { useFormatter } from '../../i18n/FormatterProvider';
-
-export type NamedWorker = Pick<Worker, 'id' | 'number' | 'name'>;
 
 /** `label` is the name, with the worker number when two workers share it. */
 export type Labeled<Item> = Item & { label: string; sortIndex: number };

@@ -2,12 +2,14 @@ import { useLingui } from '@lingui/react/macro';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import { type ReactNode, useMemo } from 'react';
 
-import { listShifts, type ShiftListItem } from '../../database/shifts/listShifts';
+import { listShifts } from '../../database/shifts/listShifts';
 import type { DatabaseContext } from '../../database/transaction';
-import { listWorkers } from '../../database/workers/listWorkers';
+import { listWorkerNames } from '../../database/workers/listWorkerNames';
 import { groupBy } from '../../domain/collections';
 import { sumBy } from '../../domain/money';
-import type { Period, Worker } from '../../domain/records';
+import type { Period } from '../../domain/records';
+import type { ShiftWithOvertime } from '../../domain/shifts/shiftOvertime';
+import type { NamedWorker } from '../../domain/workers/workerNames';
 import { useFormatter } from '../../i18n/FormatterProvider';
 import type { RouteProps } from '../../routes';
 import { GroupedList } from '../../ui/list/GroupedList';
@@ -21,10 +23,10 @@ import { usePeriodQuery } from '../shared/usePeriodQuery';
 import { useWorkerDirectory } from '../shared/useWorkerDirectory';
 import { WorkerAvatar } from '../shared/WorkerAvatar';
 
-type ShiftLog = { shifts: ShiftListItem[]; workers: Worker[] };
+type ShiftLog = { shifts: ShiftWithOvertime[]; workers: NamedWorker[] };
 
 async function loadShiftLog(context: DatabaseContext, period: Period): Promise<ShiftLog> {
-  return { shifts: await listShifts(context, period.id), workers: await listWorkers(context) };
+  return { shifts: await listShifts(context, period.id), workers: await listWorkerNames(context) };
 }
 
 export function ShiftLogScreen({ navigation }: RouteProps<'ShiftLog'>): ReactNode {

@@ -5,12 +5,13 @@ import { DayCell } from './DayCell';
 import { DayHeader } from './DayHeader';
 import type { CalendarDate } from '../../domain/dates';
 import type { TimeSheetCell, TimeSheetRow } from '../../domain/entries/buildTimeSheet';
+import type { NamedWorker } from '../../domain/workers/workerNames';
 import type { Formatter } from '../../i18n/createFormatter';
 import { estimateTextWidth } from '../../ui/estimateTextWidth';
 import type { TableColumn } from '../../ui/table/tableModel';
 import { FigureText } from '../../ui/table/TableText';
 import { createWorkerColumn } from '../shared/createWorkerColumn';
-import type { Labeled, NamedWorker } from '../shared/useWorkerDirectory';
+import type { Labeled } from '../shared/useWorkerDirectory';
 
 export type WorkerRow = Labeled<TimeSheetRow & NamedWorker>;
 
