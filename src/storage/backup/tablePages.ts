@@ -65,8 +65,10 @@ export async function insertPage(
 ): Promise<void> {
   const columns = sql.join(table.columns.map((column) => sql.id(column)));
   const values = sql.join(table.columns.map((_, index) => sql`value ->> ${sql.lit(index)}`));
+  // JSONB is parsed once per row; JSON text would be looked up again for each column.
   await sql`
+    WITH page AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(CAST(${bytes} AS TEXT)))
     INSERT INTO ${sql.id(table.name)} (${columns})
-    SELECT ${values} FROM json_each(CAST(${bytes} AS TEXT))
+    SELECT ${values} FROM page
   `.execute(database);
 }
