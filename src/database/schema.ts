@@ -28,7 +28,7 @@ type SettingsRow = PeriodSchedule &
     isCrashReportingEnabled: 0 | 1;
   };
 
-export type PayLineRow = Omit<PayLine, 'rows'> & {
+type PayLineRow = Omit<PayLine, 'rows'> & {
   id: string;
   periodId: string;
   rowsJson: string; /** Derived from the payments; see `updateUnpaidFlags`. */

@@ -5,7 +5,7 @@ export type CalendarDate = string;
 export type DateRange = { startDate: CalendarDate; endDate: CalendarDate };
 
 /** `month` is 1 to 12. */
-export type DateParts = { year: number; month: number; day: number };
+type DateParts = { year: number; month: number; day: number };
 
 export const MINUTES_PER_HOUR = 60;
 export const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;

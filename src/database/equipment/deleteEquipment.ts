@@ -7,7 +7,7 @@ import { insertRows } from '../insertRows';
 import type { Schema } from '../schema';
 import { type DatabaseContext, runTransaction } from '../transaction';
 
-export type DeletedEquipment = { item: Schema['equipment']; moves: EquipmentMove[] };
+type DeletedEquipment = { item: Schema['equipment']; moves: EquipmentMove[] };
 
 /** Deletes the item with its history. Its photo file stays, so that Undo can restore it. */
 export function deleteEquipment(

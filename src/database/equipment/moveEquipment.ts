@@ -15,14 +15,14 @@ import type { Database } from '../schema';
 import { type DatabaseContext, runTransaction } from '../transaction';
 
 /** An omitted field stays as it is on each item. A null `responsibleWorkerId` means nobody. */
-export type MoveInput = Partial<Assignment> & {
+type MoveInput = Partial<Assignment> & {
   equipmentIds: readonly string[];
   note?: string | null;
 };
 
 type ItemAssignment = Assignment & { id: string };
 
-export type MoveResult = { previousAssignments: ItemAssignment[]; moveIds: string[] };
+type MoveResult = { previousAssignments: ItemAssignment[]; moveIds: string[] };
 
 async function writeAssignments(
   database: Database,

@@ -10,7 +10,7 @@ import { requireRecord } from '../entries/requireRecord';
 import type { Database, Schema } from '../schema';
 import { type DatabaseContext, runTransaction } from '../transaction';
 
-export type EquipmentInput = Omit<Equipment, 'id' | 'createdAt'> & {
+type EquipmentInput = Omit<Equipment, 'id' | 'createdAt'> & {
   /** The item to edit; omitted for a new one. */
   equipmentId?: string;
 };

@@ -5,7 +5,7 @@ import type { DateRange } from '../../domain/dates';
 import type { DatabaseContext } from '../transaction';
 
 /** The range spans the year's periods, so it may start in the December before. */
-export type PayrollYear = DateRange & { year: number };
+type PayrollYear = DateRange & { year: number };
 
 /**
  * Returns the newest year first. A period belongs to the year in which it ends. Periods that have

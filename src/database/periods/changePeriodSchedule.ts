@@ -10,7 +10,7 @@ import type { Database } from '../schema';
 import { getSettings } from '../settings/getSettings';
 import { type DatabaseContext, runTransaction } from '../transaction';
 
-export type SchedulePreview = {
+type SchedulePreview = {
   /** Periods up to this date do not move; null when none is closed or paid. */
   fixedEndDate: CalendarDate | null;
   /** The open periods that would follow, in date order. */

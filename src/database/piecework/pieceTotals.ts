@@ -6,7 +6,7 @@ import { type Money, sumBy } from '../../domain/money';
 import type { PieceEntry, Unit } from '../../domain/records';
 import type { DatabaseContext } from '../transaction';
 
-export type PieceTotal = { quantityThousandths: number; amount: Money; entryCount: number };
+type PieceTotal = { quantityThousandths: number; amount: Money; entryCount: number };
 
 export type PieceDayTotal = {
   date: CalendarDate;

@@ -19,7 +19,7 @@ import { getSettings } from '../settings/getSettings';
 import { type DatabaseContext, runTransaction } from '../transaction';
 import { getWorkType } from '../workTypes/listWorkTypes';
 
-export type PieceEntryInput = Pick<
+type PieceEntryInput = Pick<
   PieceEntry,
   'workerId' | 'workTypeId' | 'date' | 'quantityThousandths'
 > & {

@@ -4,7 +4,7 @@ import { MAX_NAME_LENGTH, parseOptionalText } from '../../domain/textRules';
 import { type DatabaseContext, runTransaction } from '../transaction';
 
 /** The settings that no stored amount or period depends on. */
-export type SettingsUpdate = Partial<
+type SettingsUpdate = Partial<
   Pick<
     Settings,
     | 'businessName'

@@ -7,7 +7,7 @@ import { insertAttendance } from '../entries/insertAttendance';
 import { requireRecord } from '../entries/requireRecord';
 import { type DatabaseContext, runTransaction } from '../transaction';
 
-export type ShiftInput = ShiftValues & {
+type ShiftInput = ShiftValues & {
   /** The shift to edit; omitted for a new one. */
   shiftId?: string;
   confirmations?: Confirmations;

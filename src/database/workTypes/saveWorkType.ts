@@ -8,7 +8,7 @@ import { requireRecord } from '../entries/requireRecord';
 import { getSettings } from '../settings/getSettings';
 import { type DatabaseContext, runTransaction } from '../transaction';
 
-export type WorkTypeInput = Pick<WorkType, 'name' | 'unit' | 'unitPrice'> & {
+type WorkTypeInput = Pick<WorkType, 'name' | 'unit' | 'unitPrice'> & {
   /** The work type to edit; omitted for a new one. */
   workTypeId?: string;
 };

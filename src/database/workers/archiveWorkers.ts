@@ -8,7 +8,7 @@ import { endEmployment, resumeEmployment } from '../../domain/workers/employment
 import { getNearestRate } from '../../domain/workers/rateHistory';
 import { type DatabaseContext, runTransaction } from '../transaction';
 
-export type ArchiveResult = { workerIds: string[]; previousRates: Rate[] };
+type ArchiveResult = { workerIds: string[]; previousRates: Rate[] };
 
 async function setArchivedAt(
   { database }: DatabaseContext,

@@ -13,7 +13,7 @@ import { getSettings } from '../settings/getSettings';
 import { type DatabaseContext, runTransaction } from '../transaction';
 
 /** Without `number`, the worker gets the next unused one. */
-export type NewWorker = WorkerDetailsInput & RateChange & { number?: number };
+type NewWorker = WorkerDetailsInput & RateChange & { number?: number };
 
 /** Creates all of `input.workers` or none, and returns them in the same order. */
 export function createWorkers(

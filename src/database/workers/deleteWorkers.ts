@@ -8,7 +8,7 @@ import { createWorkerNumberGenerator } from '../../domain/workers/workerRules';
 import { insertRows } from '../insertRows';
 import { type DatabaseContext, runTransaction } from '../transaction';
 
-export type DeletedWorkers = { workers: Worker[]; rates: Rate[] };
+type DeletedWorkers = { workers: Worker[]; rates: Rate[] };
 
 /** Deletes all of `workerIds`, or throws `workerHasRecords` and deletes none. */
 export function deleteWorkers(

@@ -13,7 +13,7 @@ import {
 import { getSettings } from '../settings/getSettings';
 import { type DatabaseContext, runTransaction } from '../transaction';
 
-export type WorkerUpdate = Required<WorkerDetailsInput> & {
+type WorkerUpdate = Required<WorkerDetailsInput> & {
   workerId: string;
   number: number;
   /** The start of the latest employment, as in `WorkerProfile`. */

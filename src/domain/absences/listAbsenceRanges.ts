@@ -2,7 +2,7 @@ import type { AbsenceDay } from './expandAbsence';
 import { addDays, type DateRange } from '../dates';
 
 /** `dayTenths` applies to each date of the range. */
-export type AbsenceRange = DateRange & { dayTenths: number };
+type AbsenceRange = DateRange & { dayTenths: number };
 
 /** Merges consecutive dates with equal `dayTenths`. `days` must be in date order. */
 export function listAbsenceRanges(days: readonly AbsenceDay[]): AbsenceRange[] {

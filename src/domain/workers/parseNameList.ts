@@ -2,7 +2,7 @@ import { getComparisonKey, normalizeText } from '../text';
 import { MAX_NAME_LENGTH } from '../textRules';
 import { ValidationError } from '../ValidationError';
 
-export const MAX_LISTED_NAMES = 500;
+const MAX_LISTED_NAMES = 500;
 const QUOTED_PREFIX_LENGTH = 20;
 
 export type ListedName = {

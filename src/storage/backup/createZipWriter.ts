@@ -5,7 +5,7 @@ import { ZIP_METHODS } from './readZipEntry';
 import { assertBackupSize, assertEntrySize } from './sizeLimits';
 import type { FilePath, FileService } from '../../services/files';
 
-export type ZipWriter = {
+type ZipWriter = {
   addEntry: (name: string, bytes: Uint8Array, method: 'store' | 'deflate') => Promise<void>;
   finish: () => Promise<void>;
 };
