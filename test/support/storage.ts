@@ -45,7 +45,13 @@ export async function createPopulatedDatabase(workerName = 'Amina Yusuf') {
 /** Returns every row, and every file of the document directory. */
 export async function readAllData({ database, device }) {
   const tables = {};
-  for (const { name } of await database.introspection.getTables()) {
+  const tableNames = await database
+    .selectFrom('sqlite_schema')
+    .select('name')
+    .where('type', '=', 'table')
+    .where('name', 'not like', 'kysely%')
+    .execute();
+  for (const { name } of tableNames) {
     tables[name] = await database.selectFrom(name).selectAll().execute();
   }
   const files = {};
