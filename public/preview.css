@@ -21,6 +21,15 @@ body {
   margin: auto;
 }
 
+/*
+ * A covered screen keeps its layout, as on a phone. Under the web stack's `display: none` its rows
+ * would measure zero, and its list would mount every one of them.
+ */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 * {
   scrollbar-width: none;
 }
