@@ -1,15 +1,18 @@
 import { getToday } from '../../domain/clock';
+import type { CalendarDate } from '../../domain/dates';
 import type { Payment } from '../../domain/records';
 import { insertRows } from '../insertRows';
 import { updateUnpaidFlags } from '../payroll/unpaidFlags';
 import type { DatabaseContext } from '../transaction';
 
-/** Returns an unsaved payment dated today. */
+export type PaymentInput = Omit<Payment, 'date' | 'createdAt'> & { date?: CalendarDate };
+
+/** Returns an unsaved payment. */
 export function createPayment(
   { clock }: DatabaseContext,
-  { id, periodId, workerId, amount }: Omit<Payment, 'date' | 'createdAt'>,
+  { id, periodId, workerId, amount, date = getToday(clock) }: PaymentInput,
 ): Payment {
-  return { id, periodId, workerId, amount, date: getToday(clock), createdAt: clock.getTime() };
+  return { id, periodId, workerId, amount, date, createdAt: clock.getTime() };
 }
 
 /**

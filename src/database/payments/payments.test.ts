@@ -49,6 +49,27 @@ describe('payWorkersInFull', () => {
 });
 
 describe('addPayment', () => {
+  it('lists a backdated payment first', async () => {
+    const { context, key } = await createClosedSalaryFixture();
+    await addPayment(context, { ...key, id: 'today', amount: 100 });
+
+    await addPayment(context, { ...key, id: 'backdated', amount: 100, date: '2027-01-12' });
+
+    const { payments } = await getPayrollLine(context, key);
+    expect(payments.map(({ date }) => date)).toEqual(['2027-01-12', '2027-01-15']);
+  });
+
+  it.each([
+    ['2027-01-16', 'paymentInFuture'],
+    ['2025-01-15', 'dateTooEarly'],
+  ])('rejects the date %s as %s', async (date, code) => {
+    const { context, key } = await createSalaryFixture();
+
+    await expect(
+      addPayment(context, { ...key, id: 'payment', amount: 100, date }),
+    ).rejects.toMatchObject({ issue: { code } });
+  });
+
   it('shows an overpayment as owed and leaves net unchanged', async () => {
     const { context, key } = await createClosedSalaryFixture();
 

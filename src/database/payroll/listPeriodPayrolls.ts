@@ -39,6 +39,7 @@ export async function listPeriodPayrolls(
     .selectFrom('payment')
     .selectAll()
     .where(createScopeFilter(scope))
+    .orderBy('date')
     .orderBy('createdAt')
     .execute();
   const carriedDebts = await database

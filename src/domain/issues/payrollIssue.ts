@@ -12,6 +12,7 @@ export type PayrollIssue =
   | { code: 'workbookTooLarge'; maxEntryCount: number }
   | { code: 'debtPeriodOpen' }
   | { code: 'overpaymentCarried' }
+  | { code: 'paymentInFuture' }
   | { code: 'paymentNotRestorable' };
 
 export function createClosedPeriodIssue(

@@ -18,6 +18,8 @@ import { useNumberInput } from '../../ui/form/useNumberInput';
 import { useScreenForm } from '../../ui/form/useScreenForm';
 import { ListRow } from '../../ui/list/ListRow';
 import { Screen } from '../../ui/screen/Screen';
+import { DateField } from '../shared/DateField';
+import { useToday } from '../shared/TodayProvider';
 import { useDatabaseMutation } from '../shared/useDatabaseMutation';
 import { usePeriodLabel } from '../shared/usePeriodLabel';
 import { WorkerAvatar } from '../shared/WorkerAvatar';
@@ -34,10 +36,11 @@ export function PaymentForm({ title, payslip }: { title: string; payslip: Paysli
   const [{ period, line }] = useState(payslip);
 
   const form = useScreenForm({
-    defaultValues: { amount: '' },
+    defaultValues: { amount: '', date: useToday() },
     parsers: { amount: parseAmount },
-    async onSubmit({ amount }) {
-      const payment = { id: paymentId, periodId: period.id, workerId: line.workerId, amount };
+    issueFields: { paymentInFuture: 'date', dateTooEarly: 'date' },
+    async onSubmit(values) {
+      const payment = { ...values, id: paymentId, periodId: period.id, workerId: line.workerId };
       await savePayment(payment);
       showPaid([payment], [line.worker]);
       form.close();
@@ -59,6 +62,7 @@ export function PaymentForm({ title, payslip }: { title: string; payslip: Paysli
         />
       </RowCard>
       <MoneyField field={form.fields.amount} label={t`Amount`} autoFocus />
+      <DateField field={form.fields.date} label={t`Date`} />
       <ResultCard
         {...PAYMENT_STATUS_ICONS[getPaymentStatus(balance)]}
         title={owedAmount > 0 ? t`Overpaid` : t`Still to pay`}

@@ -23,6 +23,7 @@ export const PAYROLL_MESSAGES: IssueMessages<PayrollIssue> = {
   debtPeriodOpen: () => msg`Close this period before carrying a debt over.`,
   overpaymentCarried: () =>
     msg`This payment is part of a debt that was carried over to the next period. Undo the carry-over first.`,
+  paymentInFuture: () => msg`Choose today or an earlier date.`,
   paymentNotRestorable: () =>
     msg`This payment cannot be brought back, because its worker or period no longer exists.`,
 };
