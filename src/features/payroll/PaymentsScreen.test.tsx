@@ -12,7 +12,7 @@ import { getPeriodPayroll } from '../../database/payroll/getPeriodPayroll';
 import { reopenPeriod } from '../../database/payroll/reopenPeriod';
 
 /** January is closed with nets of 1,650.00 for Amina, 1,000.00 for Bohdan and -200.00 for Emeka. */
-async function createCrewFixture() {
+async function createThreeWorkerFixture() {
   const fixture = await createSalaryFixture();
   const { context, periodId } = fixture;
   await insertWorker(context, { name: 'Bohdan Koval', payType: 'monthly', baseRate: 100_000 });
@@ -28,24 +28,32 @@ async function openPayments({ context }) {
   return user;
 }
 
-async function listLineAmounts({ context, periodId }, field) {
+async function listLineValues({ context, periodId }, field) {
   return (await getPeriodPayroll(context, periodId)).lines.map((line) => line[field]);
 }
 
 describe('Payments', () => {
   it("does not reduce the cash needed by one worker's debt", async () => {
-    await openPayments(await createCrewFixture());
+    await openPayments(await createThreeWorkerFixture());
 
     expect(screen.getByText('$2,650.00')).toBeVisible();
   });
 
   it('marks one worker paid in one tap', async () => {
-    const fixture = await createCrewFixture();
+    const fixture = await createThreeWorkerFixture();
     const user = await openPayments(fixture);
 
     await user.press('Paid, Bohdan Koval');
 
-    expect(await listLineAmounts(fixture, 'paidAmount')).toEqual([0, 100_000, 0]);
+    expect(await listLineValues(fixture, 'paidAmount')).toEqual([0, 100_000, 0]);
+  });
+
+  it("dismisses the payment toast on another worker's payslip", async () => {
+    const user = await openPayments(await createThreeWorkerFixture());
+
+    await user.press('Paid, Bohdan Koval', 'Amina Yusuf', 'Payslip');
+
+    expect(screen.queryByText('Paid $1,000.00 to Bohdan Koval')).toBeNull();
   });
 
   it('keeps one payment after a double tap', async () => {
@@ -54,34 +62,34 @@ describe('Payments', () => {
 
     await user.press('Paid, Amina Yusuf', 'Paid, Amina Yusuf');
 
-    expect(await listLineAmounts(fixture, 'paidAmount')).toEqual([165_000]);
+    expect(await listLineValues(fixture, 'paidAmount')).toEqual([165_000]);
   });
 
   it('marks everyone paid at once', async () => {
-    const user = await openPayments(await createCrewFixture());
+    const user = await openPayments(await createThreeWorkerFixture());
 
     await user.press('Mark everyone paid');
 
     expect(screen.getByText('Paid $2,650.00 to 2 workers')).toBeVisible();
   });
 
-  it('asks before it marks everyone paid in an open period', async () => {
+  it('marks everyone paid in an open period after a confirmation', async () => {
     const fixture = await createSalaryFixture();
     const user = await renderApp(fixture.context);
     await user.press('Payroll journal', /^Jan 1 – 31/, 'Payments');
 
     await user.press('Mark everyone paid', 'Mark paid');
 
-    expect(await listLineAmounts(fixture, 'paidAmount')).toEqual([165_000]);
+    expect(await listLineValues(fixture, 'paidAmount')).toEqual([165_000]);
   });
 
   it('undoes only the latest payments', async () => {
-    const fixture = await createCrewFixture();
+    const fixture = await createThreeWorkerFixture();
     const user = await openPayments(fixture);
 
     await user.press('Paid, Amina Yusuf', 'Mark everyone paid', 'Undo');
 
-    expect(await listLineAmounts(fixture, 'paidAmount')).toEqual([165_000, 0, 0]);
+    expect(await listLineValues(fixture, 'paidAmount')).toEqual([165_000, 0, 0]);
   });
 
   it("removes a payment from the worker's menu", async () => {
@@ -105,7 +113,7 @@ describe('Payments', () => {
   });
 
   it('carries a debt over', async () => {
-    const user = await openPayments(await createCrewFixture());
+    const user = await openPayments(await createThreeWorkerFixture());
 
     await user.press('Carry over to next period');
 
@@ -113,12 +121,12 @@ describe('Payments', () => {
   });
 
   it('undoes a carry-over', async () => {
-    const fixture = await createCrewFixture();
+    const fixture = await createThreeWorkerFixture();
     const user = await openPayments(fixture);
 
     await user.press('Carry over to next period', 'Undo carry-over', 'Undo');
 
-    expect(await listLineAmounts(fixture, 'owedAmount')).toEqual([0, 0, 20_000]);
+    expect(await listLineValues(fixture, 'owedAmount')).toEqual([0, 0, 20_000]);
   });
 
   it('offers to pay only the matching workers during a search', async () => {
@@ -144,12 +152,22 @@ describe('Payment form', () => {
     return user;
   }
 
-  it('pays a part', async () => {
+  it('saves a partial payment', async () => {
     const user = await typePayment(await createClosedSalaryFixture(), '1 000,50');
 
     await user.press('Save payment');
 
     expect(screen.getByText('$649.50 still to pay')).toBeVisible();
+  });
+
+  it('saves the selected date', async () => {
+    const fixture = await createClosedSalaryFixture();
+    const user = await typePayment(fixture, '500');
+
+    await user.pickDate('Date', '2027-01-12');
+    await user.press('Save payment');
+
+    expect(await listLineValues(fixture, 'payments')).toMatchObject([[{ date: '2027-01-12' }]]);
   });
 
   it('previews an overpayment', async () => {
@@ -167,6 +185,6 @@ describe('Payment form', () => {
 
     await user.press('Retry');
 
-    expect(await listLineAmounts(fixture, 'paidAmount')).toEqual([50_000]);
+    expect(await listLineValues(fixture, 'paidAmount')).toEqual([50_000]);
   });
 });

@@ -14,12 +14,15 @@ import { ListRow } from '../../ui/list/ListRow';
 import { Section } from '../../ui/list/SectionHeader';
 import { Screen } from '../../ui/screen/Screen';
 import { TextButton } from '../../ui/TextButton';
+import { useDismissToastOnMount } from '../../ui/toast/useDismissToastOnMount';
 import { QueryFallback } from '../shared/QueryFallback';
 import { useDatabaseQuery } from '../shared/useDatabaseQuery';
 
 export function PayslipScreen({ navigation, route }: RouteProps<'Payslip'>): ReactNode {
   const { t } = useLingui();
   const formatter = useFormatter();
+  // The payslip is shown to its worker, and the previous screen's toast can name another's pay.
+  useDismissToastOnMount();
   const query = useDatabaseQuery(getPayslip, route.params);
   const payslip = query.data;
 

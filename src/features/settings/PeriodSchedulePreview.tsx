@@ -4,7 +4,8 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 
 import { previewPeriodSchedule } from '../../database/periods/changePeriodSchedule';
-import { containsDate, countDays } from '../../domain/dates';
+import { addDays, containsDate, countDays } from '../../domain/dates';
+import { getScheduledRange } from '../../domain/periods/schedule';
 import type { PeriodSchedule } from '../../domain/settings';
 import { useFormatter } from '../../i18n/FormatterProvider';
 import { joinDetails } from '../../i18n/joinDetails';
@@ -32,6 +33,7 @@ export function PeriodSchedulePreview({ schedule }: { schedule: PeriodSchedule }
 
   const { ranges, entryCount, fixedEndDate } = query.data;
   const remainingCount = ranges.length - MAX_ROW_COUNT;
+  const lastRange = ranges.at(-1);
   const date = fixedEndDate && formatDate(fixedEndDate, 'withYear');
   return (
     <>
@@ -63,6 +65,13 @@ export function PeriodSchedulePreview({ schedule }: { schedule: PeriodSchedule }
               }
             />
           ))}
+          {remainingCount <= 0 && lastRange && (
+            <ListRow
+              title={formatPeriod(getScheduledRange(schedule, addDays(lastRange.endDate, 1)))}
+              titleColor="textMuted"
+              subtitle={t`Next period`}
+            />
+          )}
           {remainingCount > 0 && (
             <ListRow
               title={t`${plural(remainingCount, { one: '# more period', other: '# more periods' })}`}

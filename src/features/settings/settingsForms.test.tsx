@@ -63,6 +63,22 @@ describe('Currency form', () => {
 });
 
 describe('Pay period form', () => {
+  it('previews the second half of a semi-monthly schedule', async () => {
+    const user = await openForm('Pay period');
+
+    await user.press('Twice a month');
+
+    expect(screen.getByLabelText('Jan 16 – 31, Next period')).toBeVisible();
+  });
+
+  it("dismisses the previous form's toast", async () => {
+    const user = await openForm('Currency');
+
+    await user.press('€', 'Save', 'Pay period');
+
+    expect(screen.queryByText('Settings saved')).toBeNull();
+  });
+
   it('previews the regrouped periods without changing them', async () => {
     const context = await createDatabaseWithDecemberShift();
     const user = await openForm('Pay period', context);

@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 
 import type { FormOptions, ParsedForm, Parsers } from '../../ui/form/useParsedForm';
 import { type ScreenForm, useScreenForm } from '../../ui/form/useScreenForm';
+import { useDismissToastOnMount } from '../../ui/toast/useDismissToastOnMount';
 import { useFeedback } from '../shared/useFeedback';
 
 /** A screen form that closes after Save, and calls `onSubmit` only if a value changed. */
@@ -10,6 +11,9 @@ export function useSettingsForm<Values extends object, FieldParsers extends Pars
 ): ParsedForm<Values> {
   const { t } = useLingui();
   const { showSuccess } = useFeedback();
+  // The previous form's "Settings saved" toast would suggest that this form needs no Save.
+  useDismissToastOnMount();
+
   const form: ScreenForm<Values> = useScreenForm<Values, FieldParsers>({
     ...options,
     async onSubmit(values) {
