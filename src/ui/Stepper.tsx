@@ -11,12 +11,9 @@ import { Touchable } from './Touchable';
 
 type StepAction = Action & { isDisabled?: boolean };
 
-type StepperProps = {
-  label: string;
-  previous: StepAction;
-  next: StepAction;
-  onPressLabel?: () => void;
-};
+export type StepActions = { previous: StepAction; next: StepAction };
+
+type StepperProps = StepActions & { label: string; onPressLabel?: () => void };
 
 export function Stepper({ label, previous, next, onPressLabel }: StepperProps): ReactNode {
   const styles = useStyles();

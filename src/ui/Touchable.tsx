@@ -11,12 +11,20 @@ import { MIN_TOUCH_SIZE } from './theme';
 
 export type TouchableProps = Omit<PressableProps, 'style' | 'children'> & {
   label: string;
+  /** Shows press feedback while another part of the same control is pressed. */
+  isPressed?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 };
 
 /** The base of every control: a role, a label, a 44 pt target and press feedback. */
-export function Touchable({ label, style, disabled, ...props }: TouchableProps): ReactNode {
+export function Touchable({
+  label,
+  isPressed,
+  style,
+  disabled,
+  ...props
+}: TouchableProps): ReactNode {
   return (
     <Pressable
       role="button"
@@ -26,7 +34,7 @@ export function Touchable({ label, style, disabled, ...props }: TouchableProps):
       style={({ pressed }) => [
         styles.target,
         style,
-        pressed && styles.pressed,
+        (pressed || isPressed) && styles.pressed,
         disabled && styles.disabled,
       ]}
     />

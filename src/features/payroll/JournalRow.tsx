@@ -10,6 +10,7 @@ import { getLocalDate } from '../../domain/clock';
 import { getDayDifference } from '../../domain/dates';
 import { useFormatter } from '../../i18n/FormatterProvider';
 import { joinDetails } from '../../i18n/joinDetails';
+import { PERIOD_STATUS_LABELS } from '../../i18n/payLabels';
 import { useServices } from '../../services/ServicesContext';
 import { IconTile } from '../../ui/IconTile';
 import { ListRow } from '../../ui/list/ListRow';
@@ -31,7 +32,7 @@ export function JournalRow({ period }: { period: PeriodSummary }): ReactNode {
       const date = formatDate(getLocalDate(clock, closedAt));
       return t`Closed ${date}`;
     }
-    const status = t({ message: 'Open', context: 'period' });
+    const status = t(PERIOD_STATUS_LABELS.open);
     if (today < period.startDate) {
       return joinDetails(status, t`Not started`);
     }

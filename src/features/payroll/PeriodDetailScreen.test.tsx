@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { insertAdjustment, insertShift, insertWorker } from '../../../test/support/insertRecords';
 import {
@@ -42,10 +42,42 @@ describe('Period detail', () => {
     expect(screen.getByLabelText('Owed, $200.00')).toBeVisible();
   });
 
+  it('omits the amount to pay while it equals the net', async () => {
+    await openJanuary((await createSalaryFixture()).context);
+
+    expect(screen.queryByText('To pay')).toBeNull();
+  });
+
+  it('expands the legend to the amount of each component', async () => {
+    const user = await openJanuary(await createDatabaseWithDebtor());
+
+    await user.press('Base $2,650.00');
+
+    expect(screen.getByText('−$1,850.00')).toBeVisible();
+  });
+
+  it('dims the pinned net of a row whose name is pressed', async () => {
+    await openJanuary(await createDatabaseWithDebtor());
+
+    fireEvent(screen.getByLabelText(/^Amina Yusuf/), 'pressIn');
+
+    const options = { includeHiddenElements: true };
+    const netButton = screen
+      .getAllByRole('button', options)
+      .find((button) => within(button).queryByText('−200.00', options));
+    expect(netButton).toHaveStyle({ opacity: 0.6 });
+  });
+
   it('totals the net column', async () => {
     await openJanuary(await createDatabaseWithDebtor());
 
     expect(screen.getByLabelText('Net 800.00')).toBeVisible();
+  });
+
+  it('shows the columns with amounts before the empty ones', async () => {
+    await openJanuary(await createDatabaseWithDebtor());
+
+    expect(screen.getAllByLabelText(/^Sort by/)[2]).toHaveTextContent('Advance');
   });
 
   it('sorts by net, largest first', async () => {
@@ -74,7 +106,7 @@ describe('Period detail', () => {
     expect(screen.getByText(/^Salaries are paid in full through Jan 31/)).toBeVisible();
   });
 
-  it('stays open when the confirmation is cancelled', async () => {
+  it('stays open when the confirmation is canceled', async () => {
     const { context } = await createSalaryFixture();
     const user = await openJanuary(context);
 
@@ -160,6 +192,14 @@ describe('Period review', () => {
     await user.press('Save shift');
 
     expect(screen.getByText('Nothing left to check')).toBeVisible();
+  });
+
+  it('opens the payslip of a worker with a negative net', async () => {
+    const user = await openJanuary(await createDatabaseWithDebtor());
+
+    await user.press('3 things to check before closing', /^Amina Yusuf, −\$200\.00/);
+
+    expect(screen.getByLabelText('Net pay · owes, −$200.00')).toBeVisible();
   });
 
   it('closes the period despite its warnings', async () => {

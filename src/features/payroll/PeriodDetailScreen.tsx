@@ -8,6 +8,7 @@ import { RemovedPeriodScreen } from './RemovedPeriodScreen';
 import { getPeriodDetail } from '../../database/payroll/getPeriodDetail';
 import { getNearestPeriod } from '../../database/periods/findPeriod';
 import type { CalendarDate } from '../../domain/dates';
+import { useFormatter } from '../../i18n/FormatterProvider';
 import type { RouteProps } from '../../routes';
 import { Screen } from '../../ui/screen/Screen';
 import { NoWorkersState } from '../shared/NoWorkersState';
@@ -20,6 +21,7 @@ import { useFeedback } from '../shared/useFeedback';
 
 export function PeriodDetailScreen({ navigation, route }: RouteProps<'PeriodDetail'>): ReactNode {
   const { t } = useLingui();
+  const { formatDateRange } = useFormatter();
   const context = useDatabaseContext();
   const today = useToday();
   const { runAction } = useFeedback();
@@ -34,14 +36,14 @@ export function PeriodDetailScreen({ navigation, route }: RouteProps<'PeriodDeta
     );
   }
 
-  const title = t`Pay period`;
   if (detail === undefined) {
-    return <QueryFallback title={title} query={query} />;
+    return <QueryFallback title={t`Pay period`} query={query} />;
   }
   if (detail === null) {
-    return <RemovedPeriodScreen title={title} />;
+    return <RemovedPeriodScreen title={t`Pay period`} />;
   }
 
+  const title = formatDateRange(detail.period, 'withYear');
   const overview = <PeriodOverview detail={detail} onSelectDate={selectDate} />;
   const actions = <PeriodActions payroll={detail} />;
   if (detail.lines.length === 0) {

@@ -9,8 +9,8 @@ import { PeriodTotalsCard } from './PeriodTotalsCard';
 import type { PeriodDetail } from '../../database/payroll/getPeriodDetail';
 import type { CalendarDate } from '../../domain/dates';
 import { Banner } from '../../ui/Banner';
-import { PeriodStepper } from '../shared/PeriodStepper';
 import { useSettings } from '../shared/SettingsProvider';
+import { usePeriodStepActions } from '../shared/usePeriodStepActions';
 
 type PeriodOverviewProps = { detail: PeriodDetail; onSelectDate: (date: CalendarDate) => void };
 
@@ -19,12 +19,12 @@ export function PeriodOverview({ detail, onSelectDate }: PeriodOverviewProps): R
   const { t } = useLingui();
   const navigation = useNavigation();
   const { lastBackupAt } = useSettings();
+  const stepActions = usePeriodStepActions({ position: detail.position, onSelectDate });
   const { id: periodId, closedAt } = detail.period;
   const warningCount = detail.warnings.length;
   return (
     <>
-      <PeriodStepper position={detail.position} onSelectDate={onSelectDate} hasBanner={false} />
-      {detail.lines.length > 0 && <PeriodTotalsCard payroll={detail} />}
+      <PeriodTotalsCard payroll={detail} stepActions={stepActions} />
       {warningCount > 0 && (
         <Banner
           tone="warning"

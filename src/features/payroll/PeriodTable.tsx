@@ -67,8 +67,18 @@ function createAmountColumn(
   };
 }
 
+/** Moves the columns whose total is 0 behind the others, since only two or three are in view. */
+function orderPayColumns(totals: PayTotals): PayColumn[] {
+  const components = PAY_COLUMNS.filter((column) => column !== 'net');
+  return [
+    ...components.filter((column) => totals[column] !== 0),
+    ...components.filter((column) => totals[column] === 0),
+    'net',
+  ];
+}
+
 export function PeriodTable({
-  payroll: { period, lines },
+  payroll: { period, lines, totals },
   header,
 }: {
   payroll: PeriodPayroll;
@@ -82,9 +92,11 @@ export function PeriodTable({
   const columns = useMemo(
     () => [
       createWorkerColumn(sortedLines, formatter),
-      ...PAY_COLUMNS.map((column) => createAmountColumn(column, sortedLines, formatter)),
+      ...orderPayColumns(totals).map((column) =>
+        createAmountColumn(column, sortedLines, formatter),
+      ),
     ],
-    [sortedLines, formatter],
+    [sortedLines, totals, formatter],
   );
 
   function describeLine(line: WorkerLine): string {

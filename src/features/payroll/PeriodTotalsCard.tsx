@@ -1,84 +1,64 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { BalanceFigures } from './BalanceFigures';
 import { NetBreakdown } from './NetBreakdown';
 import type { PeriodPayroll } from '../../domain/pay/payroll';
 import { useFormatter } from '../../i18n/FormatterProvider';
 import { joinDetails } from '../../i18n/joinDetails';
-import { BALANCE_LABELS } from '../../i18n/payLabels';
+import { PERIOD_STATUS_LABELS } from '../../i18n/payLabels';
 import { Badge } from '../../ui/Badge';
 import { Card } from '../../ui/Card';
 import { FittedText } from '../../ui/FittedText';
+import { IconButton } from '../../ui/IconButton';
+import type { StepActions } from '../../ui/Stepper';
 import { Text } from '../../ui/Text';
-import { createThemedStyles, SPACING } from '../../ui/theme';
+import { SPACING } from '../../ui/theme';
 
-const BALANCE_FIELDS = ['unpaidAmount', 'paidAmount', 'owedAmount', 'carriedAmount'] as const;
+type PeriodTotalsCardProps = { payroll: PeriodPayroll; stepActions: StepActions };
 
-export function PeriodTotalsCard({ payroll }: { payroll: PeriodPayroll }): ReactNode {
+export function PeriodTotalsCard({ payroll, stepActions }: PeriodTotalsCardProps): ReactNode {
   const { t } = useLingui();
-  const styles = useStyles();
   const { formatMoney } = useFormatter();
   const { period, lines, totals } = payroll;
   const workerCount = lines.length;
-  const fields = BALANCE_FIELDS.filter((field) => field === 'unpaidAmount' || totals[field] > 0);
+
   return (
     <Card>
       <View style={styles.heading}>
-        <Text variant="caption" color="textMuted" style={styles.caption}>
+        <Text variant="caption" color="textMuted" style={styles.fill}>
           {joinDetails(
             t`Total net`,
             t`${plural(workerCount, { one: '# worker', other: '# workers' })}`,
           )}
         </Text>
-        {period.status === 'open' ? (
-          <Badge label={t({ message: 'Open', context: 'period' })} tone="primary" />
-        ) : (
-          <Badge label={t({ message: 'Closed', context: 'period' })} />
-        )}
+        <Badge
+          label={t(PERIOD_STATUS_LABELS[period.status])}
+          tone={period.status === 'open' ? 'primary' : 'neutral'}
+        />
       </View>
-      <FittedText color={totals.net < 0 ? 'danger' : 'text'}>{formatMoney(totals.net)}</FittedText>
+      <View style={styles.net}>
+        <View style={styles.fill}>
+          <FittedText color={totals.net < 0 ? 'danger' : 'text'}>
+            {formatMoney(totals.net)}
+          </FittedText>
+        </View>
+        <IconButton {...stepActions.previous} icon={ChevronLeft} />
+        <IconButton {...stepActions.next} icon={ChevronRight} />
+      </View>
+      <BalanceFigures totals={totals} />
       <NetBreakdown totals={totals} />
-      <View style={styles.balance}>
-        {fields.map((field) => {
-          const label = t(BALANCE_LABELS[field]);
-          const amount = formatMoney(totals[field]);
-          return (
-            <View key={field} accessible aria-label={`${label}, ${amount}`} style={styles.figure}>
-              <Text variant="caption" color="textMuted">
-                {label}
-              </Text>
-              <Text variant="label" color={field === 'owedAmount' ? 'danger' : 'text'} isTabular>
-                {amount}
-              </Text>
-            </View>
-          );
-        })}
-      </View>
     </Card>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  caption: { flex: 1 },
-  balance: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: SPACING.md,
-    rowGap: SPACING.xs,
-    marginTop: SPACING.md,
-    paddingTop: SPACING.md,
-    borderTopWidth: 1,
-    borderTopColor: colors.border,
-  },
-  figure: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    flexShrink: 1,
-    alignItems: 'baseline',
-    columnGap: SPACING.sm,
-  },
-}));
+  // The negative margin aligns the last chevron, not its touch target, with the card's padding.
+  net: { flexDirection: 'row', alignItems: 'center', marginEnd: -SPACING.md },
+  fill: { flex: 1 },
+});

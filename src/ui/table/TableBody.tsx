@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { Animated, type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { ColumnDividers } from './ColumnDividers';
@@ -38,6 +38,8 @@ export function TableBody({
   columnWindow: { mountedColumns, scrollViewProps },
 }: TableBodyProps): ReactNode {
   const styles = useStyles();
+  // A row is drawn in up to three panes, which show its press feedback together.
+  const [pressedKey, setPressedKey] = useState<string | null>(null);
   const { nameWidth, totalWidth, viewportWidth, contentWidth } = layout;
   const figureStyle = { marginTop: nameLineHeight, height: rowHeight - nameLineHeight };
 
@@ -62,6 +64,9 @@ export function TableBody({
           key={key}
           {...action}
           {...(!isNamePane && { label: '', 'aria-hidden': true, tabIndex: -1 })}
+          isPressed={key === pressedKey}
+          onPressIn={() => setPressedKey(key)}
+          onPressOut={() => setPressedKey(null)}
           style={rowStyle}
         >
           {cells}
