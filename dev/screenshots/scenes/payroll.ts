@@ -1,4 +1,5 @@
 import type { AppDriver } from '../../automation/createAppDriver';
+import { setPreviewTime } from '../../automation/setPreviewTime';
 import type { Scene } from '../scene';
 
 const CURRENT_PERIOD = /^Jan 1 – 31/;
@@ -8,6 +9,11 @@ const REVIEW_BANNER = /to check before closing$/;
 /** Returns the `open` function that presses `labels` in turn, starting in the journal. */
 function createJournalSteps(...labels: (string | RegExp)[]): (app: AppDriver) => Promise<void> {
   return (app) => app.press('Payroll journal', ...labels);
+}
+
+async function openPeriod(app: AppDriver, label: RegExp): Promise<void> {
+  await app.press('Payroll journal', label);
+  await app.waitForText('Total net');
 }
 
 export const scenes: Scene[] = [
@@ -21,9 +27,11 @@ export const scenes: Scene[] = [
     async open(app) {
       await app.failOperations(/from "period"/);
       await app.press('Payroll journal');
+      await app.waitForText('Retry');
     },
   },
-  { name: 'period-detail', isMain: true, open: createJournalSteps(CURRENT_PERIOD) },
+  { name: 'period-detail', isMain: true, open: (app) => openPeriod(app, CURRENT_PERIOD) },
+  { name: 'period-detail-breakdown', open: createJournalSteps(CURRENT_PERIOD, /^Base \$/) },
   {
     name: 'period-detail-sorted',
     async open(app) {
@@ -33,15 +41,27 @@ export const scenes: Scene[] = [
     },
   },
   { name: 'period-detail-close-early', open: createJournalSteps(CURRENT_PERIOD, 'Close period') },
-  { name: 'period-detail-closed', open: createJournalSteps(CLOSED_PERIOD) },
+  { name: 'period-detail-closed', open: (app) => openPeriod(app, CLOSED_PERIOD) },
   { name: 'period-detail-reopen', open: createJournalSteps(CLOSED_PERIOD, 'Reopen') },
-  { name: 'period-detail-extreme', data: 'extreme', open: createJournalSteps(CURRENT_PERIOD) },
+  {
+    name: 'period-detail-extreme',
+    data: 'extreme',
+    open: (app) => openPeriod(app, CURRENT_PERIOD),
+  },
   {
     name: 'period-detail-extreme-table',
     data: 'extreme',
     async open(app) {
-      await app.press('Payroll journal', CURRENT_PERIOD);
+      await openPeriod(app, CURRENT_PERIOD);
       await app.page.getByTestId('table-rows').evaluate((rows) => rows.scrollBy(0, 2000));
+    },
+  },
+  {
+    name: 'period-detail-empty',
+    data: 'empty',
+    async open(app) {
+      await setPreviewTime(app, '2027-02-02T09:00:00Z');
+      await openPeriod(app, /^Feb 1 – 28/);
     },
   },
   { name: 'period-review', isMain: true, open: createJournalSteps(CURRENT_PERIOD, REVIEW_BANNER) },

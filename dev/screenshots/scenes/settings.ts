@@ -79,6 +79,7 @@ export const scenes: Scene[] = [
     async open(app) {
       await app.failOperations(/update "settings"/);
       await app.press('Settings', 'Days off', 'Saturday', 'Save');
+      await app.waitForText('Retry');
     },
   },
   { name: 'privacy', isMain: true, open: (app) => app.press('Settings', 'Privacy') },

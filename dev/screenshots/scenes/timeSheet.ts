@@ -5,7 +5,13 @@ const openTimeSheet = (app: AppDriver): Promise<void> => app.press('Time sheet')
 
 export const scenes: Scene[] = [
   { name: 'time-sheet', isMain: true, open: openTimeSheet },
-  { name: 'time-sheet-closed', open: (app) => app.press('Time sheet', 'Previous period') },
+  {
+    name: 'time-sheet-closed',
+    async open(app) {
+      await app.press('Time sheet', 'Previous period');
+      await app.waitForText(/^Dec 1/);
+    },
+  },
   { name: 'time-sheet-empty', data: 'empty', open: openTimeSheet },
   { name: 'time-sheet-extreme', data: 'extreme', open: openTimeSheet },
   {
@@ -36,6 +42,7 @@ export const scenes: Scene[] = [
     async open(app) {
       await app.failOperations(/from "shift"/);
       await openTimeSheet(app);
+      await app.waitForText('Retry');
     },
   },
 ];

@@ -72,7 +72,7 @@ describe('createPayrollWorkbook', () => {
     expect((await createSheets(context))['Time sheet'].rows[0][JANUARY_15_SERIAL]).toBe('S 0.5');
   });
 
-  it('sums the own column in a total past column Z', async () => {
+  it('references a two-letter column in a total formula', async () => {
     const { context } = await createSalaryFixture();
 
     const { xml } = (await createSheets(context))['Time sheet'];

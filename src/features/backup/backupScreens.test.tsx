@@ -129,14 +129,17 @@ describe('Restore screen', () => {
         editBackupEntry(bytes, 'payroll-backup.json', (manifest) => manifest.formatVersion++),
       /^This backup was made by a newer version/,
     ],
-  ])('names the cause of refusing a %s file', async (_, alterBytes, expectedMessage) => {
-    const bytes = alterBytes(await createBackupBytes());
-    const user = await openScreen('Restore a backup');
+  ])(
+    'rejects a %s file with a message that names the cause',
+    async (_, alterBytes, expectedMessage) => {
+      const bytes = alterBytes(await createBackupBytes());
+      const user = await openScreen('Restore a backup');
 
-    await chooseFile(user, bytes);
+      await chooseFile(user, bytes);
 
-    expect(await screen.findByText(expectedMessage)).toBeVisible();
-  });
+      expect(await screen.findByText(expectedMessage)).toBeVisible();
+    },
+  );
 
   it('offers no restore after the choice of another file is canceled', async () => {
     const user = await openRestorePreview();

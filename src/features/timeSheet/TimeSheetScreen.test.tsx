@@ -14,7 +14,7 @@ async function openTimeSheet(context) {
   return user;
 }
 
-async function createDatabaseWithCrew(workerCount) {
+async function createDatabaseWithWorkers(workerCount) {
   const context = await createTestDatabase();
   for (let number = 1; number <= workerCount; number++) {
     await insertWorker(context, { name: `Picker ${number}` });
@@ -42,7 +42,7 @@ describe('Time sheet', () => {
   });
 
   it("saves a new shift for an empty cell's worker and date", async () => {
-    const user = await openTimeSheet(await createDatabaseWithCrew(2));
+    const user = await openTimeSheet(await createDatabaseWithWorkers(2));
 
     await user.press('Picker 2 has no shift on Tuesday, Jan 12', 'Save shift');
 
@@ -101,7 +101,7 @@ describe('Time sheet', () => {
   });
 
   it('opens scrolled to today', async () => {
-    await openTimeSheet(await createDatabaseWithCrew(1));
+    await openTimeSheet(await createDatabaseWithWorkers(1));
 
     expect(screen.getByLabelText('Today, Jan 15')).toBeVisible();
     expect(screen.queryByLabelText('Fri, Jan 1')).toBeNull();
@@ -118,13 +118,13 @@ describe('Time sheet', () => {
   });
 
   it('mounts fewer than 300 of the 6,200 cells of 200 workers', async () => {
-    await openTimeSheet(await createDatabaseWithCrew(200));
+    await openTimeSheet(await createDatabaseWithWorkers(200));
 
     expect(screen.getAllByLabelText(/has no shift/).length).toBeLessThan(300);
   });
 
   it('replaces the mounted cells when scrolled to the last row and date', async () => {
-    await openTimeSheet(await createDatabaseWithCrew(200));
+    await openTimeSheet(await createDatabaseWithWorkers(200));
 
     scrollTable('table-rows', { y: 9400 });
     scrollTable('table-columns', { x: 1500 });

@@ -49,6 +49,7 @@ export const scenes: Scene[] = [
       await app.waitForText(UNPAID_TASK);
       await app.failOperations(/from "payment"/);
       await app.press(UNPAID_TASK);
+      await app.waitForText('Retry');
     },
   },
   { name: 'payment-form', open: (app) => typePayment(app, '1000') },
@@ -83,6 +84,7 @@ export const scenes: Scene[] = [
     async open(app) {
       await app.failOperations(/printToPdf/);
       await app.press(UNPAID_TASK, 'Export', 'Payslips');
+      await app.waitForText('Retry');
     },
   },
 ];
