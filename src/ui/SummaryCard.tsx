@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { FittedText } from './FittedText';
+import { ProgressBar } from './ProgressBar';
 import { Text } from './Text';
 import { createThemedStyles, RADII, SPACING } from './theme';
 
@@ -11,6 +12,7 @@ type SummaryCardProps = {
   value: string;
   isNegative?: boolean;
   figures: readonly { label: string; value: string }[];
+  progress?: { label: string; fraction: number };
   /** Shown between `value` and `figures`. */
   children?: ReactNode;
 };
@@ -21,6 +23,7 @@ export function SummaryCard({
   value,
   isNegative,
   figures,
+  progress,
   children,
 }: SummaryCardProps): ReactNode {
   const styles = useStyles();
@@ -37,6 +40,11 @@ export function SummaryCard({
         )}
       </View>
       <FittedText color={isNegative ? 'summaryCardDanger' : 'onSummaryCard'}>{value}</FittedText>
+      {progress && (
+        <View style={styles.progress}>
+          <ProgressBar {...progress} color="accent" trackColor="summaryCardTrack" />
+        </View>
+      )}
       {children}
       <View style={[styles.row, styles.figures]}>
         {figures.map((figure) => (
@@ -67,6 +75,7 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'space-between',
     columnGap: SPACING.md,
   },
+  progress: { marginTop: SPACING.sm },
   figures: { marginTop: SPACING.md, rowGap: SPACING.sm },
   cell: { flexShrink: 1 },
 }));

@@ -1,14 +1,11 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import type { PeriodPayroll } from '../../domain/pay/payroll';
 import { useFormatter } from '../../i18n/FormatterProvider';
 import { joinDetails } from '../../i18n/joinDetails';
 import { BALANCE_LABELS, PERIOD_STATUS_LABELS } from '../../i18n/payLabels';
-import { ProgressBar } from '../../ui/ProgressBar';
 import { SummaryCard } from '../../ui/SummaryCard';
-import { SPACING } from '../../ui/theme';
 import { usePeriodLabel } from '../shared/usePeriodLabel';
 
 export function PaymentSummary({ period, lines, totals }: PeriodPayroll): ReactNode {
@@ -28,17 +25,7 @@ export function PaymentSummary({ period, lines, totals }: PeriodPayroll): ReactN
         { label: t(BALANCE_LABELS.owedAmount), value: formatMoney(totals.owedAmount) },
         { label: t`Workers paid`, value: t`${paidCount} of ${workerCount}` },
       ]}
-    >
-      <View style={styles.progress}>
-        <ProgressBar
-          label={t`Workers paid`}
-          fraction={paidCount / Math.max(1, workerCount)}
-          color="accent"
-          trackColor="summaryCardTrack"
-        />
-      </View>
-    </SummaryCard>
+      progress={{ label: t`Workers paid`, fraction: paidCount / Math.max(1, workerCount) }}
+    />
   );
 }
-
-const styles = StyleSheet.create({ progress: { marginTop: SPACING.sm } });
