@@ -16,6 +16,10 @@ async function openPeriod(app: AppDriver, label: RegExp): Promise<void> {
   await app.waitForText('Total net');
 }
 
+function scrollToLastColumn({ page }: AppDriver): Promise<void> {
+  return page.getByTestId('table-columns').evaluate((columns) => columns.scrollBy(2000, 0));
+}
+
 export const scenes: Scene[] = [
   { name: 'journal', isMain: true, open: createJournalSteps() },
   { name: 'journal-empty', data: 'empty', open: createJournalSteps() },
@@ -37,7 +41,7 @@ export const scenes: Scene[] = [
     async open(app) {
       await app.press('Payroll journal', CURRENT_PERIOD, 'Sort by Net');
       await app.page.getByTestId('table-rows').evaluate((rows) => rows.scrollBy(0, 2000));
-      await app.page.getByTestId('table-columns').evaluate((columns) => columns.scrollBy(2000, 0));
+      await scrollToLastColumn(app);
     },
   },
   { name: 'period-detail-close-early', open: createJournalSteps(CURRENT_PERIOD, 'Close period') },
@@ -53,7 +57,7 @@ export const scenes: Scene[] = [
     data: 'extreme',
     async open(app) {
       await openPeriod(app, CURRENT_PERIOD);
-      await app.page.getByTestId('table-rows').evaluate((rows) => rows.scrollBy(0, 2000));
+      await scrollToLastColumn(app);
     },
   },
   {
@@ -69,5 +73,10 @@ export const scenes: Scene[] = [
     name: 'period-review-extreme',
     data: 'extreme',
     open: createJournalSteps(CURRENT_PERIOD, REVIEW_BANNER),
+  },
+  {
+    name: 'period-review-zero-rate',
+    data: 'extreme',
+    open: createJournalSteps(CURRENT_PERIOD, REVIEW_BANNER, /Worked time earns nothing$/),
   },
 ];
