@@ -67,16 +67,3 @@ export function listPieceTotalsByWorkType(
     .groupBy('workTypeId')
     .execute();
 }
-
-/** Returns the `otherQuantities` of `isQuantityOutlier`: one per entry, in thousandths. */
-export async function listPieceQuantities(
-  { database }: DatabaseContext,
-  { date, workTypeId }: Pick<PieceEntry, 'date' | 'workTypeId'>,
-): Promise<number[]> {
-  const entries = await database
-    .selectFrom('pieceEntry')
-    .select('quantityThousandths')
-    .where(({ and }) => and({ workTypeId, date }))
-    .execute();
-  return entries.map(({ quantityThousandths }) => quantityThousandths);
-}

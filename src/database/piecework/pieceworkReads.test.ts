@@ -1,8 +1,8 @@
 import { getLastWorkType } from './getLastWorkType';
 import { listPieceEntries } from './listPieceEntries';
+import { listReferenceQuantities } from './listReferenceQuantities';
 import {
   listPieceDayTotals,
-  listPieceQuantities,
   listPieceTotalsByWorker,
   listPieceTotalsByWorkType,
 } from './pieceTotals';
@@ -86,13 +86,21 @@ describe('piecework totals', () => {
   });
 });
 
-describe('listPieceQuantities', () => {
+describe('listReferenceQuantities', () => {
   it('returns each quantity of the date', async () => {
     await insertEntry({ quantityThousandths: 8000 });
     await insertEntry({ quantityThousandths: 8000 });
     await insertEntry({ date: '2027-01-14' });
 
-    expect(await listPieceQuantities(context, { date, workTypeId })).toEqual([8000, 8000]);
+    expect(await listReferenceQuantities(context, { date, workTypeId })).toEqual([8000, 8000]);
+  });
+
+  it('includes earlier dates while the date has one entry', async () => {
+    await insertEntry({ quantityThousandths: 8000 });
+    await insertEntry({ quantityThousandths: 7000, date: '2027-01-12' });
+    await insertEntry({ date: '2027-01-16' });
+
+    expect(await listReferenceQuantities(context, { date, workTypeId })).toEqual([8000, 7000]);
   });
 });
 

@@ -63,6 +63,17 @@ describe('Quick piece entry with a fixed work type', () => {
     expect(await listStoredEntries(context)).toContain('#2: 125');
   });
 
+  it('compares the first entry of a date with earlier dates', async () => {
+    const { context, ...ids } = await createCrew();
+    await insertPieceEntry(context, { ...ids, date: '2027-01-14' });
+    await insertPieceEntry(context, { ...ids, date: '2027-01-14' });
+    const user = await openQuickEntry(context);
+
+    await user.press('Hugo Pereira', ...'125', ADD_BUTTON);
+
+    expect(screen.getByText('This is far more than recent entries. Is that right?')).toBeVisible();
+  });
+
   it('returns a declined outlier to the keypad for correction', async () => {
     const { context, ...ids } = await createCrew();
     await insertPieceEntry(context, ids);

@@ -11,7 +11,7 @@ import {
   type Submission,
 } from './quickEntryState';
 import { revertEntryChanges } from '../../database/entries/revertEntryChanges';
-import { listPieceQuantities } from '../../database/piecework/pieceTotals';
+import { listReferenceQuantities } from '../../database/piecework/listReferenceQuantities';
 import { savePieceEntry } from '../../database/piecework/savePieceEntry';
 import { tryParse } from '../../domain/parsing';
 import { isQuantityOutlier } from '../../domain/piecework/isQuantityOutlier';
@@ -63,12 +63,15 @@ export function useQuickEntry(
 
   async function confirmQuantity(submission: Submission): Promise<boolean> {
     const { date, workType, quantityThousandths } = submission;
-    const otherQuantities = await listPieceQuantities(context, { date, workTypeId: workType.id });
+    const otherQuantities = await listReferenceQuantities(context, {
+      date,
+      workTypeId: workType.id,
+    });
     return (
       !isQuantityOutlier(quantityThousandths, otherQuantities) ||
       confirm({
         title: describeSubmission(submission),
-        message: t`This is far more than the day’s other entries. Is that right?`,
+        message: t`This is far more than recent entries. Is that right?`,
         confirmLabel: t`Save anyway`,
       })
     );
