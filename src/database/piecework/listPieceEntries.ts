@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 
+import type { CalendarDate } from '../../domain/dates';
 import type { PieceEntry, Unit } from '../../domain/records';
 import { type EntryFilter, matchEntries } from '../entries/entryFilter';
 import type { DatabaseContext } from '../transaction';
@@ -8,12 +9,15 @@ export type PieceEntryListItem = PieceEntry & { workTypeName: string; unit: Unit
 
 export type PieceEntryList = { entries: PieceEntryListItem[]; hasMore: boolean };
 
+/** A null or omitted `date` matches every date. */
+type ListOptions = { date?: CalendarDate | null; limit?: number };
+
 export const DEFAULT_ENTRY_LIMIT = 100;
 
 export function selectPieceEntries(
   { database }: DatabaseContext,
   filter: EntryFilter,
-  limit?: number,
+  { date, limit }: ListOptions = {},
 ): Promise<PieceEntryListItem[]> {
   const query = database
     .selectFrom('pieceEntry')
@@ -24,14 +28,15 @@ export function selectPieceEntries(
     .orderBy('pieceEntry.date', 'desc')
     .orderBy('pieceEntry.createdAt', 'desc')
     .orderBy(sql`pieceEntry.rowid`, 'desc');
-  return (limit === undefined ? query : query.limit(limit)).execute();
+  const dateQuery = date ? query.where('pieceEntry.date', '=', date) : query;
+  return (limit === undefined ? dateQuery : dateQuery.limit(limit)).execute();
 }
 
 /** Returns the period's newest `limit` entries, newest first. */
 export async function listPieceEntries(
   context: DatabaseContext,
-  { periodId, limit = DEFAULT_ENTRY_LIMIT }: { periodId: string; limit?: number },
+  { periodId, date, limit = DEFAULT_ENTRY_LIMIT }: ListOptions & { periodId: string },
 ): Promise<PieceEntryList> {
-  const entries = await selectPieceEntries(context, { periodId }, limit + 1);
+  const entries = await selectPieceEntries(context, { periodId }, { date, limit: limit + 1 });
   return { entries: entries.slice(0, limit), hasMore: entries.length > limit };
 }

@@ -77,3 +77,36 @@ describe('Piecework', () => {
     expect(screen.getByText('No piecework in this period')).toBeVisible();
   });
 });
+
+describe('Piecework date filter', () => {
+  let user;
+
+  beforeEach(async () => {
+    await insertCopies(149);
+    await insertCopies(1, { date: '2027-01-14', note: 'North wall' });
+    user = await openPiecework();
+    await user.press('Jan 14');
+  });
+
+  it('lists only the selected date, which lies beyond the first page', () => {
+    expect(screen.getByLabelText(/^Amina Yusuf/)).toHaveTextContent(/North wall/);
+  });
+
+  it('presets the date of a new entry', async () => {
+    await user.press('Add entry');
+
+    expect(screen.getByLabelText(/^Date, .*Jan 14$/)).toBeVisible();
+  });
+
+  it('lists all dates after the last entry of the selected date is deleted', async () => {
+    await user.deleteRow('Amina Yusuf');
+
+    expect(screen.getByText('Friday, Jan 15')).toBeVisible();
+  });
+
+  it('is reset by opening quick entry', async () => {
+    await user.press('Tally', 'Close');
+
+    expect(screen.getByText('Friday, Jan 15')).toBeVisible();
+  });
+});

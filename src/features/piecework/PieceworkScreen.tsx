@@ -3,18 +3,13 @@ import Calculator from 'lucide-react-native/icons/calculator';
 import Tags from 'lucide-react-native/icons/tags';
 import { type ReactNode, useMemo, useState } from 'react';
 
+import { DateFilterChips } from './DateFilterChips';
+import { loadPiecework, type Piecework, type PieceworkFilter } from './loadPiecework';
 import {
   DEFAULT_ENTRY_LIMIT,
-  listPieceEntries,
-  type PieceEntryList,
   type PieceEntryListItem,
 } from '../../database/piecework/listPieceEntries';
-import { listPieceDayTotals, type PieceDayTotal } from '../../database/piecework/pieceTotals';
-import type { DatabaseContext } from '../../database/transaction';
-import { listWorkerNames } from '../../database/workers/listWorkerNames';
 import { groupBy } from '../../domain/collections';
-import type { Period } from '../../domain/records';
-import type { NamedWorker } from '../../domain/workers/workerNames';
 import type { Formatter } from '../../i18n/createFormatter';
 import { useFormatter } from '../../i18n/FormatterProvider';
 import { joinDetails } from '../../i18n/joinDetails';
@@ -36,19 +31,7 @@ import { WorkerAvatar } from '../shared/WorkerAvatar';
 // In a narrower row, the name and the arithmetic fit side by side only without the avatar.
 const MIN_WIDTH_FOR_AVATARS = 360;
 
-type Piecework = PieceEntryList & { dayTotals: PieceDayTotal[]; workers: NamedWorker[] };
-
-async function loadPiecework(
-  context: DatabaseContext,
-  period: Period,
-  limit: number,
-): Promise<Piecework> {
-  return {
-    ...(await listPieceEntries(context, { periodId: period.id, limit })),
-    dayTotals: await listPieceDayTotals(context, period.id),
-    workers: await listWorkerNames(context),
-  };
-}
+const DEFAULT_FILTER: PieceworkFilter = { date: null, limit: DEFAULT_ENTRY_LIMIT };
 
 function createSections(
   { entries, dayTotals }: Piecework,
@@ -76,50 +59,62 @@ export function PieceworkScreen({ navigation }: RouteProps<'Piecework'>): ReactN
   const { t } = useLingui();
   const formatter = useFormatter();
   const hasAvatars = useTextWidth() >= MIN_WIDTH_FOR_AVATARS;
-  const [entryLimit, setEntryLimit] = useState(DEFAULT_ENTRY_LIMIT);
-  const query = usePeriodQuery(loadPiecework, undefined, entryLimit);
-  const { data, entryDate: date } = query;
+  const [filter, setFilter] = useState(DEFAULT_FILTER);
+  const query = usePeriodQuery(loadPiecework, undefined, filter);
+  const { data, entryDate } = query;
   const { getWorker } = useWorkerDirectory(data?.workers);
   const sections = useMemo(() => (data ? createSections(data, formatter) : []), [data, formatter]);
+
+  function openQuickEntry(): void {
+    // A date filter would hide the entries that are about to be added.
+    setFilter(DEFAULT_FILTER);
+    navigation.navigate('QuickPieceEntry', { date: entryDate });
+  }
 
   const title = t`Piecework`;
   if (!data) {
     return <QueryFallback title={title} query={query} />;
   }
+  const dates = data.dayTotals.map(({ date }) => date);
   return (
     <Screen
       title={title}
       layout="fixed"
       addAction={{
         label: t`Add entry`,
-        onPress: () => navigation.navigate('PieceEntryForm', { date }),
+        onPress: () =>
+          navigation.navigate('PieceEntryForm', { date: data.filterDate ?? entryDate }),
       }}
     >
       <PeriodStepper
         position={data.position}
         onSelectDate={(selectedDate) => {
-          setEntryLimit(DEFAULT_ENTRY_LIMIT);
+          setFilter(DEFAULT_FILTER);
           query.selectDate(selectedDate);
         }}
       />
       <GroupedList
         key={data.position.period.id}
         header={
-          <Columns>
-            <Button
-              label={t`Tally`}
-              icon={Calculator}
-              isCompact
-              onPress={() => navigation.navigate('QuickPieceEntry', { date })}
-            />
-            <Button
-              label={t`Work types`}
-              icon={Tags}
-              isCompact
-              variant="secondary"
-              onPress={() => navigation.navigate('WorkTypes')}
-            />
-          </Columns>
+          <>
+            <Columns>
+              <Button label={t`Tally`} icon={Calculator} isCompact onPress={openQuickEntry} />
+              <Button
+                label={t`Work types`}
+                icon={Tags}
+                isCompact
+                variant="secondary"
+                onPress={() => navigation.navigate('WorkTypes')}
+              />
+            </Columns>
+            {dates.length > 1 && (
+              <DateFilterChips
+                dates={dates}
+                value={data.filterDate}
+                onChange={(date) => setFilter({ ...DEFAULT_FILTER, date })}
+              />
+            )}
+          </>
         }
         sections={sections}
         getKey={(entry) => entry.id}
@@ -132,7 +127,9 @@ export function PieceworkScreen({ navigation }: RouteProps<'Piecework'>): ReactN
           />
         )}
         // Each read starts at the newest entry, so doubling keeps the total work linear.
-        onEndReached={() => data.hasMore && setEntryLimit(2 * data.entries.length)}
+        onEndReached={() =>
+          data.hasMore && setFilter({ ...filter, limit: 2 * data.entries.length })
+        }
         emptyState={
           <EmptyState
             {...ENTRY_ICONS.piecework}
