@@ -5,6 +5,8 @@ export type HomeCounts = {
   /** Archived workers count. */
   hasWorkers: boolean;
   activeWorkerCount: number;
+  /** Active workers whose pay type today is 'piece'. */
+  pieceWorkerCount: number;
   /** Workers with a shift, piece entry or absence today. */
   loggedWorkerCount: number;
   /** Bonuses, fines and advances in the period. */
@@ -34,6 +36,14 @@ export async function getHomeCounts(
     .selectNoFrom(({ exists, selectFrom }) => [
       exists(selectFrom('worker').select('id')).as('hasWorkers'),
       selectFrom('worker').select(rowCount).where('archivedAt', 'is', null).as('activeWorkerCount'),
+      selectFrom('worker')
+        .innerJoin('rate', 'rate.workerId', 'worker.id')
+        .select(rowCount)
+        .where('archivedAt', 'is', null)
+        .where('payType', '=', 'piece')
+        .where('startDate', '<=', today)
+        .where((builder) => builder('endDate', 'is', null).or('endDate', '>=', today))
+        .as('pieceWorkerCount'),
       selectFrom(loggedWorkers.as('loggedWorker')).select(rowCount).as('loggedWorkerCount'),
       selectFrom('adjustment')
         .select(rowCount)

@@ -26,6 +26,13 @@ export function HomeTasks({ data }: { data: HomeData }): ReactNode {
   const { unknownLocationCount, unknownLocationNames } = data.equipment;
   const unpaidWorkerCount = unpaidPeriods?.unpaidWorkerCount ?? 0;
 
+  // Shifts earn nothing when every worker is paid by the piece.
+  const isPieceworkOnly =
+    data.pieceWorkerCount > 0 && data.pieceWorkerCount === data.activeWorkerCount;
+  const entryAction = isPieceworkOnly
+    ? { label: t`Tally`, onPress: () => navigation.navigate('QuickPieceEntry', {}) }
+    : { label: t`Log day`, onPress: () => navigation.navigate('BatchShiftEntry', {}) };
+
   function describePeriods({ latestPeriod, periodCount }: PendingPeriods): string {
     const earlierCount = periodCount - 1;
     return joinDetails(
@@ -46,13 +53,7 @@ export function HomeTasks({ data }: { data: HomeData }): ReactNode {
               ? t`Nothing logged yet`
               : t`${plural(loggedWorkerCount, { one: '# worker logged', other: '# workers logged' })}`
           }
-          trailing={
-            <Button
-              label={t`Log day`}
-              isCompact
-              onPress={() => navigation.navigate('BatchShiftEntry', {})}
-            />
-          }
+          trailing={<Button {...entryAction} isCompact />}
         />
       ) : (
         <ListRow
