@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import { memo, type ReactNode, useState } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { FixedChoiceCard } from './FixedChoiceCard';
@@ -25,6 +25,9 @@ type QuickEntryChoicesProps = {
   /** Null while the search is closed. */
   searchText: string | null;
   onSearchTextChange: (searchText: string | null) => void;
+  /** The mode whose fixed choice is being picked; null while no picker is open. */
+  pickerMode: QuickEntryMode | null;
+  onPickerModeChange: (mode: QuickEntryMode | null) => void;
 };
 
 /** Everything above the keypad. Memoized, so that a typed digit does not render the grid. */
@@ -35,11 +38,12 @@ export const QuickEntryChoices = memo(function QuickEntryChoices({
   dispatch,
   searchText,
   onSearchTextChange,
+  pickerMode,
+  onPickerModeChange,
 }: QuickEntryChoicesProps): ReactNode {
   const { t } = useLingui();
   const today = useToday();
   const isCompact = useIsCompact();
-  const [pickerMode, setPickerMode] = useState<QuickEntryMode | null>(null);
   const activeWorkers = workers.filter(({ archivedAt }) => archivedAt === null);
   const isCrewMode = selection.mode === 'crew';
   const date = selection.date ?? today;
@@ -55,7 +59,7 @@ export const QuickEntryChoices = memo(function QuickEntryChoices({
     if (fixedChoice) {
       updateSelection({ ...selection, mode });
     } else {
-      setPickerMode(mode);
+      onPickerModeChange(mode);
     }
   }
 
@@ -64,7 +68,7 @@ export const QuickEntryChoices = memo(function QuickEntryChoices({
       worker={isCrewMode ? undefined : workers.find(({ id }) => id === selection.workerId)}
       workType={selection.workType}
       date={date}
-      onPress={() => setPickerMode(selection.mode)}
+      onPress={() => onPickerModeChange(selection.mode)}
     />
   );
   const gridProps = {
@@ -107,7 +111,7 @@ export const QuickEntryChoices = memo(function QuickEntryChoices({
           workTypes={workTypes}
           selectedId={selection.workType?.id}
           onSelect={(workType) => updateSelection({ mode: 'crew', workType })}
-          onClose={() => setPickerMode(null)}
+          onClose={() => onPickerModeChange(null)}
         />
       )}
       {pickerMode === 'worker' && (
@@ -116,7 +120,7 @@ export const QuickEntryChoices = memo(function QuickEntryChoices({
           workers={activeWorkers}
           selectedId={selection.workerId}
           onSelect={(workerId) => updateSelection({ mode: 'worker', workerId })}
-          onClose={() => setPickerMode(null)}
+          onClose={() => onPickerModeChange(null)}
         />
       )}
     </View>

@@ -8,7 +8,7 @@ import { Keypad } from './Keypad';
 import { QuantityDisplay } from './QuantityDisplay';
 import { QuickEntryButton } from './QuickEntryButton';
 import { QuickEntryChoices } from './QuickEntryChoices';
-import type { Selection, Submission } from './quickEntryState';
+import type { QuickEntryMode, Selection, Submission } from './quickEntryState';
 import { QuickEntryStatus } from './QuickEntryStatus';
 import { useQuickEntry } from './useQuickEntry';
 import type { Worker, WorkType } from '../../domain/records';
@@ -39,6 +39,7 @@ export function QuickPieceEntry({
   const confirmDiscard = useConfirmDiscard();
   const { sortedWorkers, getWorker } = useWorkerDirectory(workers);
   const [searchText, setSearchText] = useState<string | null>(null);
+  const [pickerMode, setPickerMode] = useState<QuickEntryMode | null>(null);
   const quickEntry = useQuickEntry(initialSelection, describeSubmission);
   const { state, dispatch } = quickEntry;
   const { selection, quantityText } = state.draft;
@@ -56,6 +57,14 @@ export function QuickPieceEntry({
       t`${quantity} for ${workerName}`,
       draft.selection.mode === 'worker' && workType.name,
     );
+  }
+
+  function openMissingChoice(): void {
+    if (selection.mode === 'crew' && !selection.workType) {
+      setPickerMode('crew');
+    } else {
+      setSearchText('');
+    }
   }
 
   // A toast left by the previous screen would cover the bottom row of keys.
@@ -82,7 +91,11 @@ export function QuickPieceEntry({
       }
       footer={
         searchText === null && (
-          <QuickEntryButton quickEntry={quickEntry} workerName={worker?.label} />
+          <QuickEntryButton
+            quickEntry={quickEntry}
+            workerName={worker?.label}
+            onMissingChoice={openMissingChoice}
+          />
         )
       }
     >
@@ -94,6 +107,8 @@ export function QuickPieceEntry({
           dispatch={dispatch}
           searchText={searchText}
           onSearchTextChange={setSearchText}
+          pickerMode={pickerMode}
+          onPickerModeChange={setPickerMode}
         />
         {searchText === null && (
           <>

@@ -115,6 +115,29 @@ describe('Quick piece entry with a fixed work type', () => {
     expect(await listStoredEntries(context)).toEqual(['#77: 6']);
   });
 
+  it('opens the search from the main button while no worker is selected', async () => {
+    const { context } = await createCrew();
+    const user = await openQuickEntry(context);
+    await user.press('Amina Yusuf', '3', ADD_BUTTON);
+    context.clock.setTime(new Date(context.clock.getTime() + 1000).toISOString());
+
+    await user.press('6', 'Choose a worker');
+    await user.fill('Name or worker number', '2');
+    await user.press('Hugo Pereira', ADD_BUTTON);
+
+    expect(await listStoredEntries(context)).toEqual(['#1: 3', '#2: 6']);
+  });
+
+  it('opens the picker from the main button while no work type is selected', async () => {
+    const { context } = await createCrew();
+    await insertWorkType(context, { name: 'Tiling' });
+    const user = await openQuickEntry(context);
+
+    await user.press(/^Choose a work type$/);
+
+    expect(screen.getByLabelText('Tiling, $3.50 per m²')).toBeOnTheScreen();
+  });
+
   it("uses the locale's decimal separator", async () => {
     const { context } = await createCrew({ languageTags: ['en-DE'] });
     const user = await openQuickEntry(context);
@@ -182,6 +205,17 @@ describe('Quick piece entry with a fixed worker', () => {
 
     expect(listTileLabels()).toEqual(['Tiling, Nothing yet', 'Brick laying, 4 m² today']);
   });
+});
+
+it('opens in one tap from Home when every worker is paid by the piece', async () => {
+  const context = await createTestDatabase();
+  await insertWorker(context, { payType: 'piece', baseRate: 0 });
+  await insertWorkType(context);
+  const user = await renderApp(context);
+
+  await user.press('Tally', 'Brick laying', '8', ADD_BUTTON);
+
+  expect(await listStoredEntries(context)).toEqual(['#1: 8']);
 });
 
 it('leads to adding a work type when there is none', async () => {

@@ -24,11 +24,13 @@ import { useConfirmedSave } from '../shared/useConfirmedSave';
 import { useDatabaseMutation } from '../shared/useDatabaseMutation';
 import { useFeedback } from '../shared/useFeedback';
 
+type SubmitResult = 'queued' | 'missingChoice' | 'invalidQuantity';
+
 export type QuickEntry = {
   state: QuickEntryState;
   dispatch: (action: QuickEntryAction) => void;
   /** Queues the draft if it is complete, and frees the keypad for the next entry at once. */
-  submitDraft: () => void;
+  submitDraft: () => SubmitResult;
   retrySave: (failure: FailedSubmission) => void;
   undoSave: (saved: SavedSubmission) => void;
 };
@@ -109,9 +111,12 @@ export function useQuickEntry(
       const quantityThousandths = tryParse(() => parseKeypadQuantity(draft.quantityText));
       if (workerId && workType && quantityThousandths) {
         enqueueSave({ draft, workerId, workType, date: date ?? today, quantityThousandths });
-      } else if (draft.quantityText !== '') {
+        return 'queued';
+      }
+      if (draft.quantityText !== '') {
         playHaptic('error');
       }
+      return workerId && workType ? 'invalidQuantity' : 'missingChoice';
     },
     retrySave(failure) {
       if (stateRef.current.failures.includes(failure)) {
