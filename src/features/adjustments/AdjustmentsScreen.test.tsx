@@ -51,7 +51,7 @@ describe('Adjustments', () => {
     expect(screen.getByLabelText('Amina Yusuf, Sick · Jan 15, 1 day')).toBeVisible();
   });
 
-  it('refuses to delete an entry of a closed period', async () => {
+  it('rejects the deletion of an entry in a closed period', async () => {
     const { periodId } = await insertAdjustment(context, { workerId, kind: 'bonus', amount: 100 });
     await closePeriod(context, periodId);
     const user = await openSegment('Bonus');

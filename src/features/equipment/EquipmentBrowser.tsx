@@ -17,7 +17,7 @@ import { Screen, type ScreenProps } from '../../ui/screen/Screen';
 import { SearchField } from '../../ui/SearchField';
 import { useMenu } from '../../ui/sheet/useMenu';
 import type { Action } from '../../ui/TextButton';
-import { useShareEquipmentList } from '../shared/useShareEquipmentList';
+import { useShareEquipmentList } from './useShareEquipmentList';
 import type { Labeled } from '../shared/useWorkerDirectory';
 
 type EquipmentBrowserProps = {

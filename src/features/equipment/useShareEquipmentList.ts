@@ -1,14 +1,14 @@
 import { useLingui } from '@lingui/react/macro';
 
-import { useDatabaseContext } from './StorageContext';
-import { useToday } from './TodayProvider';
-import { EXPORT_FAILURE_MESSAGE, useExportContext } from './useExportContext';
-import { useFeedback } from './useFeedback';
 import { listEquipment } from '../../database/equipment/listEquipment';
 import { listWorkers } from '../../database/workers/listWorkers';
 import { createEquipmentWorkbook } from '../../exports/workbook/createEquipmentWorkbook';
 import { useServices } from '../../services/ServicesContext';
 import { shareExport } from '../../storage/shareExport';
+import { useDatabaseContext } from '../shared/StorageContext';
+import { useToday } from '../shared/TodayProvider';
+import { EXPORT_FAILURE_MESSAGE, useExportContext } from '../shared/useExportContext';
+import { useFeedback } from '../shared/useFeedback';
 
 /** Returns the function that opens the share sheet with a workbook of all equipment. */
 export function useShareEquipmentList(): () => void {
