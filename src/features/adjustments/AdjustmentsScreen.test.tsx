@@ -31,6 +31,25 @@ describe('Adjustments', () => {
     expect(screen.getByText('$35.50')).toBeVisible();
   });
 
+  it('sorts by descending date, then by worker name', async () => {
+    const { id: otherWorkerId } = await insertWorker(context, { name: 'Abel Ruiz' });
+    await insertAdjustment(context, { workerId, kind: 'bonus', amount: 100 });
+    await insertAdjustment(context, { workerId: otherWorkerId, kind: 'bonus', amount: 200 });
+    await insertAdjustment(context, {
+      workerId: otherWorkerId,
+      kind: 'bonus',
+      amount: 300,
+      date: '2027-01-14',
+    });
+    await openSegment('Bonus');
+
+    expect(screen.getAllByText(/Ruiz|Yusuf/).map(({ props }) => props.children)).toEqual([
+      'Abel Ruiz',
+      'Amina Yusuf',
+      'Abel Ruiz',
+    ]);
+  });
+
   it('shows the total of an absence that continues in the next period', async () => {
     const { groupId } = await insertAbsence(context, { workerId, date: '2027-01-29' });
     await insertAbsence(context, { workerId, groupId, date: '2027-02-01' });

@@ -9,6 +9,7 @@ import { type AbsenceListItem, listAbsenceGroups } from '../../database/absences
 import { listAdjustments } from '../../database/adjustments/listAdjustments';
 import type { DatabaseContext } from '../../database/transaction';
 import { listWorkerNames } from '../../database/workers/listWorkerNames';
+import { getDayDifference } from '../../domain/dates';
 import type { MoneyAdjustment, Period } from '../../domain/records';
 import type { NamedWorker } from '../../domain/workers/workerNames';
 import { useFormatter } from '../../i18n/FormatterProvider';
@@ -75,10 +76,19 @@ export function AdjustmentsScreen({ navigation, route }: RouteProps<'Adjustments
     );
   }
 
+  function compareAdjustments(first: MoneyAdjustment, second: MoneyAdjustment): number {
+    return (
+      getDayDifference(first.date, second.date) ||
+      getWorker(first.workerId).sortIndex - getWorker(second.workerId).sortIndex
+    );
+  }
+
   const kind = route.params?.kind ?? 'bonus';
   const texts = ADJUSTMENT_TEXTS[kind];
   const { absences, position } = query.data;
-  const adjustments = query.data.adjustments.filter((adjustment) => adjustment.kind === kind);
+  const adjustments = query.data.adjustments
+    .filter((adjustment) => adjustment.kind === kind)
+    .sort(compareAdjustments);
   const items: ListItem[] = kind === 'absence' ? absences : adjustments;
   const totals =
     kind === 'absence' ? (
