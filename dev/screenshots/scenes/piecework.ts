@@ -22,6 +22,7 @@ async function addLongWorkType(app: AppDriver): Promise<void> {
 
 export const scenes: Scene[] = [
   { name: 'piecework', isMain: true, open: (app) => app.press('Piecework') },
+  { name: 'piecework-date', open: (app) => app.press('Piecework', 'Jan 13') },
   { name: 'piecework-empty', data: 'empty', open: (app) => app.press('Piecework') },
   { name: 'piecework-closed', open: (app) => app.press('Piecework', 'Previous period') },
   {
@@ -30,6 +31,7 @@ export const scenes: Scene[] = [
     async open(app) {
       await app.failOperations(/from "pieceEntry" inner join/);
       await app.press('Piecework');
+      await app.waitForText('Retry');
     },
   },
   {
@@ -63,12 +65,16 @@ export const scenes: Scene[] = [
       await openEntryForm(app);
       await app.failOperations(/insert into/);
       await app.press('Save entry');
+      await app.waitForText('Retry');
     },
   },
   {
     name: 'work-types',
     isMain: true,
-    open: (app) => app.press('Piecework', 'Work types', 'Cable laying', 'Archive work type'),
+    async open(app) {
+      await app.press('Piecework', 'Work types', 'Cable laying', 'Archive work type');
+      await app.waitForText(/^Archived$/);
+    },
   },
   { name: 'work-types-empty', data: 'empty', open: (app) => app.press('Piecework', 'Work types') },
   {
@@ -106,20 +112,21 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'tally-no-match',
+    async open(app) {
+      await app.press('Piecework', 'Tally', 'Choose a worker');
+      await app.fill('Name or worker number', 'Zoe');
+    },
+  },
+  { name: 'tally-no-workers', data: 'empty', open: (app) => app.press('Piecework', 'Tally') },
+  {
     name: 'tally-one-worker',
     data: 'crewOf14',
-    open: (app) =>
-      app.press(
-        'Piecework',
-        'Tally',
-        'One worker',
-        'Bohdan Koval',
-        'Tiling',
-        '6',
-        /^Add for/,
-        'Brick laying',
-        '9',
-      ),
+    async open(app) {
+      await app.press('Piecework', 'Tally', 'One worker', 'Bohdan Koval');
+      await app.press('Tiling', '6', /^Add for/, 'Brick laying', '9');
+      await app.waitForText('6 m² today');
+    },
   },
   {
     name: 'tally-outlier',
@@ -127,6 +134,7 @@ export const scenes: Scene[] = [
     async open(app) {
       await openTally(app);
       await app.press(/^Amina/, '9', /^Add for/, 'Bohdan Koval', ...'125', /^Add for/);
+      await app.waitForText('Save anyway');
     },
   },
   {
@@ -136,6 +144,7 @@ export const scenes: Scene[] = [
       await openTally(app);
       await app.failOperations(/insert into/);
       await app.press('Bohdan Koval', ...'12.5', /^Add for/);
+      await app.waitForText('Retry');
     },
   },
   {
