@@ -13,6 +13,7 @@ import { useWorkerBalances } from './useWorkerBalances';
 import { WorkersField } from './WorkersField';
 import { tryParse } from '../../domain/parsing';
 import { ADJUSTMENT_KINDS } from '../../domain/records';
+import { listSelectableWorkers } from '../../domain/workers/selectableWorkers';
 import { Button } from '../../ui/Button';
 import { MoneyField } from '../../ui/form/MoneyField';
 import { SubmitButton } from '../../ui/form/SubmitButton';
@@ -21,11 +22,8 @@ import { useNumberInput } from '../../ui/form/useNumberInput';
 import { Screen } from '../../ui/screen/Screen';
 import { ClosedDateBanner } from '../shared/ClosedPeriodBanner';
 import { DateField } from '../shared/DateField';
-import {
-  ABSENCE_DELETION,
-  ADJUSTMENT_DELETION,
-  useUndoableDelete,
-} from '../shared/useUndoableDelete';
+import { ABSENCE_DELETION, ADJUSTMENT_DELETION } from '../shared/entryDeletions';
+import { useUndoableDelete } from '../shared/useUndoableDelete';
 
 const MONEY_KINDS = ADJUSTMENT_KINDS.filter((kind) => kind !== 'absence');
 
@@ -72,9 +70,7 @@ export function AdjustmentForm({ data }: { data: AdjustmentFormData }): ReactNod
       )}
       <WorkersField
         field={fields.workerIds}
-        workers={workers.filter(
-          ({ id, archivedAt }) => archivedAt === null || id === data.workerId,
-        )}
+        workers={listSelectableWorkers(workers, data.workerId)}
         selectedWorkers={selectedWorkers}
         allowsMultiple={isNew}
       />

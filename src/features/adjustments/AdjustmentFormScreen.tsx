@@ -5,8 +5,9 @@ import { AdjustmentForm } from './AdjustmentForm';
 import { ADJUSTMENT_TEXTS } from './adjustmentTexts';
 import { CarriedDebtDetail } from './CarriedDebtDetail';
 import { type AdjustmentFormData, loadAdjustmentForm } from './loadAdjustmentForm';
+import { hasSelectableWorker } from '../../domain/workers/selectableWorkers';
 import type { RouteProps } from '../../routes';
-import { hasSelectableWorker, NoWorkersFormScreen } from '../shared/NoWorkersFormScreen';
+import { NoWorkersFormScreen } from '../shared/NoWorkersFormScreen';
 import { QueryFallback } from '../shared/QueryFallback';
 import { useDatabaseQuery } from '../shared/useDatabaseQuery';
 

@@ -18,8 +18,9 @@ import { Screen } from '../../ui/screen/Screen';
 import { SummaryCard } from '../../ui/SummaryCard';
 import { Text } from '../../ui/Text';
 import { ClosedDateBanner } from '../shared/ClosedPeriodBanner';
+import { ADJUSTMENT_DELETION } from '../shared/entryDeletions';
 import { usePeriodLabel } from '../shared/usePeriodLabel';
-import { ADJUSTMENT_DELETION, useUndoableDelete } from '../shared/useUndoableDelete';
+import { useUndoableDelete } from '../shared/useUndoableDelete';
 import { useWorkerDirectory } from '../shared/useWorkerDirectory';
 
 type CarriedDebtDetailProps = {

@@ -8,8 +8,8 @@ import type { DatabaseContext } from '../../database/transaction';
 import { listWorkers } from '../../database/workers/listWorkers';
 import type { CalendarDate } from '../../domain/dates';
 import type { AdjustmentKind, MoneyAdjustment, Period, Worker } from '../../domain/records';
+import { findOnlyActiveWorkerId } from '../../domain/workers/selectableWorkers';
 import type { RouteParams } from '../../routes';
-import { findOnlyActiveWorkerId } from '../shared/WorkerField';
 
 /** `adjustment` and `absence` are both null for a new entry. */
 export type AdjustmentFormData = {

@@ -10,6 +10,7 @@ import { type ReactNode, useState } from 'react';
 import { EquipmentFilters } from './EquipmentFilters';
 import { EquipmentList } from './EquipmentList';
 import type { ItemSelection } from './useItemSelection';
+import { useShareEquipmentList } from './useShareEquipmentList';
 import type { EquipmentFilter, EquipmentListItem } from '../../domain/equipment/filterEquipment';
 import type { Worker } from '../../domain/records';
 import { Button } from '../../ui/Button';
@@ -17,7 +18,6 @@ import { Screen, type ScreenProps } from '../../ui/screen/Screen';
 import { SearchField } from '../../ui/SearchField';
 import { useMenu } from '../../ui/sheet/useMenu';
 import type { Action } from '../../ui/TextButton';
-import { useShareEquipmentList } from './useShareEquipmentList';
 import type { Labeled } from '../shared/useWorkerDirectory';
 
 type EquipmentBrowserProps = {

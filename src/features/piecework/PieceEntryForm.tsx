@@ -24,12 +24,13 @@ import { useScreenForm } from '../../ui/form/useScreenForm';
 import { Screen } from '../../ui/screen/Screen';
 import { ClosedDateBanner } from '../shared/ClosedPeriodBanner';
 import { DATE_ISSUE_FIELDS, DateField } from '../shared/DateField';
+import { PIECE_ENTRY_DELETION } from '../shared/entryDeletions';
 import { useDatabaseContext } from '../shared/StorageContext';
 import { useToday } from '../shared/TodayProvider';
 import { useConfirmedSave } from '../shared/useConfirmedSave';
 import { useDatabaseMutation } from '../shared/useDatabaseMutation';
 import { useFeedback } from '../shared/useFeedback';
-import { PIECE_ENTRY_DELETION, useUndoableDelete } from '../shared/useUndoableDelete';
+import { useUndoableDelete } from '../shared/useUndoableDelete';
 import { WorkerField } from '../shared/WorkerField';
 
 export type PieceEntryFormData = {

@@ -7,11 +7,14 @@ import { getPieceEntry } from '../../database/piecework/getPieceEntry';
 import type { DatabaseContext } from '../../database/transaction';
 import { listWorkers } from '../../database/workers/listWorkers';
 import { listWorkTypes } from '../../database/workTypes/listWorkTypes';
+import {
+  findOnlyActiveWorkerId,
+  hasSelectableWorker,
+} from '../../domain/workers/selectableWorkers';
 import type { RouteParams, RouteProps } from '../../routes';
-import { hasSelectableWorker, NoWorkersFormScreen } from '../shared/NoWorkersFormScreen';
+import { NoWorkersFormScreen } from '../shared/NoWorkersFormScreen';
 import { QueryFallback } from '../shared/QueryFallback';
 import { useDatabaseQuery } from '../shared/useDatabaseQuery';
-import { findOnlyActiveWorkerId } from '../shared/WorkerField';
 
 async function loadPieceEntryForm(
   context: DatabaseContext,

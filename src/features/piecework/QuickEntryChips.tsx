@@ -37,13 +37,13 @@ export function QuickEntryChips({
         <Chip label={formatDate(date)} trailingIcon={Calendar} onPress={openPicker} />
         <Chip
           label={t`Whole crew`}
-          isSelected={mode === 'crew'}
-          onPress={() => onModeChange('crew')}
+          isSelected={mode === 'fixedWorkType'}
+          onPress={() => onModeChange('fixedWorkType')}
         />
         <Chip
           label={t`One worker`}
-          isSelected={mode === 'worker'}
-          onPress={() => onModeChange('worker')}
+          isSelected={mode === 'fixedWorker'}
+          onPress={() => onModeChange('fixedWorker')}
         />
       </ChipScroller>
       {picker}

@@ -10,6 +10,7 @@ import { WorkerGrid } from './WorkerGrid';
 import { WorkTypeGrid } from './WorkTypeGrid';
 import { WorkTypePicker } from './WorkTypePicker';
 import type { Worker, WorkType } from '../../domain/records';
+import { listSelectableWorkers } from '../../domain/workers/selectableWorkers';
 import { SearchField } from '../../ui/SearchField';
 import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme';
 import { ClosedDateBanner } from '../shared/ClosedPeriodBanner';
@@ -44,8 +45,8 @@ export const QuickEntryChoices = memo(function QuickEntryChoices({
   const { t } = useLingui();
   const today = useToday();
   const isCompact = useIsCompact();
-  const activeWorkers = workers.filter(({ archivedAt }) => archivedAt === null);
-  const isCrewMode = selection.mode === 'crew';
+  const activeWorkers = listSelectableWorkers(workers);
+  const isWorkTypeFixed = selection.mode === 'fixedWorkType';
   const date = selection.date ?? today;
 
   function updateSelection(changes: Partial<Selection>): void {
@@ -55,7 +56,7 @@ export const QuickEntryChoices = memo(function QuickEntryChoices({
   }
 
   function switchMode(mode: QuickEntryMode): void {
-    const fixedChoice = mode === 'crew' ? selection.workType : selection.workerId;
+    const fixedChoice = mode === 'fixedWorkType' ? selection.workType : selection.workerId;
     if (fixedChoice) {
       updateSelection({ ...selection, mode });
     } else {
@@ -65,7 +66,7 @@ export const QuickEntryChoices = memo(function QuickEntryChoices({
 
   const card = (
     <FixedChoiceCard
-      worker={isCrewMode ? undefined : workers.find(({ id }) => id === selection.workerId)}
+      worker={isWorkTypeFixed ? undefined : workers.find(({ id }) => id === selection.workerId)}
       workType={selection.workType}
       date={date}
       onPress={() => onPickerModeChange(selection.mode)}
@@ -95,31 +96,31 @@ export const QuickEntryChoices = memo(function QuickEntryChoices({
       {searchText === null && !isCompact && card}
       {searchText !== null && (
         <SearchField
-          label={isCrewMode ? t`Name or worker number` : t`Search work types`}
+          label={isWorkTypeFixed ? t`Name or worker number` : t`Search work types`}
           value={searchText}
           onChange={onSearchTextChange}
           autoFocus
         />
       )}
-      {isCrewMode ? (
+      {isWorkTypeFixed ? (
         <WorkerGrid {...gridProps} workers={activeWorkers} />
       ) : (
         <WorkTypeGrid key={selection.workerId} {...gridProps} />
       )}
-      {pickerMode === 'crew' && (
+      {pickerMode === 'fixedWorkType' && (
         <WorkTypePicker
           workTypes={workTypes}
           selectedId={selection.workType?.id}
-          onSelect={(workType) => updateSelection({ mode: 'crew', workType })}
+          onSelect={(workType) => updateSelection({ mode: 'fixedWorkType', workType })}
           onClose={() => onPickerModeChange(null)}
         />
       )}
-      {pickerMode === 'worker' && (
+      {pickerMode === 'fixedWorker' && (
         <WorkerPicker
           title={t`Choose a worker`}
           workers={activeWorkers}
           selectedId={selection.workerId}
-          onSelect={(workerId) => updateSelection({ mode: 'worker', workerId })}
+          onSelect={(workerId) => updateSelection({ mode: 'fixedWorker', workerId })}
           onClose={() => onPickerModeChange(null)}
         />
       )}

@@ -55,13 +55,13 @@ export function QuickPieceEntry({
     const workerName = getWorker(workerId).label;
     return joinDetails(
       t`${quantity} for ${workerName}`,
-      draft.selection.mode === 'worker' && workType.name,
+      draft.selection.mode === 'fixedWorker' && workType.name,
     );
   }
 
   function openMissingChoice(): void {
-    if (selection.mode === 'crew' && !selection.workType) {
-      setPickerMode('crew');
+    if (selection.mode === 'fixedWorkType' && !selection.workType) {
+      setPickerMode('fixedWorkType');
     } else {
       setSearchText('');
     }

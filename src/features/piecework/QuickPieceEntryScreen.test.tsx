@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createTestDatabase } from '../../../test/support/createTestDatabase';
 import {
@@ -133,7 +133,9 @@ describe('Quick piece entry with a fixed work type', () => {
     await insertWorkType(context, { name: 'Tiling' });
     const user = await openQuickEntry(context);
 
-    await user.press(/^Choose a work type$/);
+    // The fixed choice has the same label, and the main button comes after it.
+    fireEvent.press(screen.getAllByLabelText('Choose a work type').at(-1));
+    await user.waitUntilIdle();
 
     expect(screen.getByLabelText('Tiling, $3.50 per m²')).toBeOnTheScreen();
   });

@@ -8,12 +8,15 @@ import { listRecentWorkTypes } from '../../database/piecework/listRecentWorkType
 import type { DatabaseContext } from '../../database/transaction';
 import { listWorkers } from '../../database/workers/listWorkers';
 import { getToday } from '../../domain/clock';
+import {
+  findOnlyActiveWorkerId,
+  hasSelectableWorker,
+} from '../../domain/workers/selectableWorkers';
 import type { RouteParams, RouteProps } from '../../routes';
 import { Screen } from '../../ui/screen/Screen';
-import { hasSelectableWorker, NoWorkersFormScreen } from '../shared/NoWorkersFormScreen';
+import { NoWorkersFormScreen } from '../shared/NoWorkersFormScreen';
 import { QueryFallback } from '../shared/QueryFallback';
 import { useDatabaseQuery } from '../shared/useDatabaseQuery';
-import { findOnlyActiveWorkerId } from '../shared/WorkerField';
 
 async function loadQuickPieceEntry(
   context: DatabaseContext,
@@ -25,7 +28,7 @@ async function loadQuickPieceEntry(
     workers,
     workTypes: await listRecentWorkTypes(context, null),
     initialSelection: {
-      mode: workerId ? 'worker' : 'crew',
+      mode: workerId ? 'fixedWorker' : 'fixedWorkType',
       workerId,
       workType: workerId ? null : await getLastWorkType(context, null),
       date: params.date === getToday(context.clock) ? null : (params.date ?? null),

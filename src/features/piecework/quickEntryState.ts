@@ -5,8 +5,8 @@ import type { CalendarDate } from '../../domain/dates';
 import { appendKey } from '../../domain/piecework/keypadInput';
 import type { WorkType } from '../../domain/records';
 
-/** In 'crew' mode the work type stays and each entry selects a worker; 'worker' is the reverse. */
-export type QuickEntryMode = 'crew' | 'worker';
+/** Names the choice that persists between entries; each entry selects the other one. */
+export type QuickEntryMode = 'fixedWorkType' | 'fixedWorker';
 
 export type Selection = {
   mode: QuickEntryMode;
@@ -51,7 +51,8 @@ export type QuickEntryAction =
   | { type: 'completeUndo'; saved: SavedSubmission };
 
 function clearDraft({ selection }: QuickEntryDraft): QuickEntryDraft {
-  const clearedChoice = selection.mode === 'crew' ? { workerId: null } : { workType: null };
+  const clearedChoice =
+    selection.mode === 'fixedWorkType' ? { workerId: null } : { workType: null };
   return { selection: { ...selection, ...clearedChoice }, quantityText: '' };
 }
 

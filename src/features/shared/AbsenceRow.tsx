@@ -2,7 +2,8 @@ import { useLingui } from '@lingui/react/macro';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { ABSENCE_DELETION, useUndoableDelete } from './useUndoableDelete';
+import { ABSENCE_DELETION } from './entryDeletions';
+import { useUndoableDelete } from './useUndoableDelete';
 import type { AbsenceListItem } from '../../database/absences/listAbsenceGroups';
 import { useFormatter } from '../../i18n/FormatterProvider';
 import { joinDetails } from '../../i18n/joinDetails';

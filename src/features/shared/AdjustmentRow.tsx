@@ -2,7 +2,8 @@ import { useLingui } from '@lingui/react/macro';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { ADJUSTMENT_DELETION, useUndoableDelete } from './useUndoableDelete';
+import { ADJUSTMENT_DELETION } from './entryDeletions';
+import { useUndoableDelete } from './useUndoableDelete';
 import { getSignedAmount } from '../../domain/pay/payTotals';
 import type { MoneyAdjustment } from '../../domain/records';
 import { useFormatter } from '../../i18n/FormatterProvider';

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { PIECE_ENTRY_DELETION, useUndoableDelete } from './useUndoableDelete';
+import { PIECE_ENTRY_DELETION } from './entryDeletions';
+import { useUndoableDelete } from './useUndoableDelete';
 import type { PieceEntryListItem } from '../../database/piecework/listPieceEntries';
 import { useFormatter } from '../../i18n/FormatterProvider';
 import { DeletableRow } from '../../ui/list/DeletableRow';

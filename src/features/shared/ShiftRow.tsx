@@ -2,7 +2,8 @@ import { useLingui } from '@lingui/react/macro';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { SHIFT_DELETION, useUndoableDelete } from './useUndoableDelete';
+import { SHIFT_DELETION } from './entryDeletions';
+import { useUndoableDelete } from './useUndoableDelete';
 import type { ShiftWithOvertime } from '../../domain/shifts/shiftOvertime';
 import { useFormatter } from '../../i18n/FormatterProvider';
 import { DeletableRow } from '../../ui/list/DeletableRow';

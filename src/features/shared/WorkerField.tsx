@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useWorkerDirectory } from './useWorkerDirectory';
 import { WorkerPicker } from './WorkerPicker';
 import type { Worker } from '../../domain/records';
+import { listSelectableWorkers } from '../../domain/workers/selectableWorkers';
 import { SelectField } from '../../ui/form/SelectField';
 import type { FieldBinding } from '../../ui/form/useParsedForm';
 
@@ -13,12 +14,6 @@ type WorkerFieldProps = {
   workers: readonly Worker[];
   onSelect?: (workerId: string) => void;
 };
-
-/** Returns the worker that a new entry starts with: the only active one, if there is just one. */
-export function findOnlyActiveWorkerId(workers: readonly Worker[]): string | null {
-  const [firstWorker, secondWorker] = workers.filter(({ archivedAt }) => archivedAt === null);
-  return firstWorker && !secondWorker ? firstWorker.id : null;
-}
 
 export function WorkerField({ field, workers, onSelect }: WorkerFieldProps): ReactNode {
   const { t } = useLingui();
@@ -32,9 +27,7 @@ export function WorkerField({ field, workers, onSelect }: WorkerFieldProps): Rea
       renderPicker={(closePicker) => (
         <WorkerPicker
           title={t`Choose a worker`}
-          workers={sortedWorkers.filter(
-            ({ id, archivedAt }) => archivedAt === null || id === field.value,
-          )}
+          workers={listSelectableWorkers(sortedWorkers, field.value)}
           selectedId={field.value}
           onClose={closePicker}
           onSelect={(workerId) => {

@@ -5,11 +5,14 @@ import { ShiftForm, type ShiftFormData } from './ShiftForm';
 import { getLastShift, getShift } from '../../database/shifts/getShift';
 import type { DatabaseContext } from '../../database/transaction';
 import { listWorkers } from '../../database/workers/listWorkers';
+import {
+  findOnlyActiveWorkerId,
+  hasSelectableWorker,
+} from '../../domain/workers/selectableWorkers';
 import type { RouteParams, RouteProps } from '../../routes';
-import { hasSelectableWorker, NoWorkersFormScreen } from '../shared/NoWorkersFormScreen';
+import { NoWorkersFormScreen } from '../shared/NoWorkersFormScreen';
 import { QueryFallback } from '../shared/QueryFallback';
 import { useDatabaseQuery } from '../shared/useDatabaseQuery';
-import { findOnlyActiveWorkerId } from '../shared/WorkerField';
 
 async function loadShiftForm(
   context: DatabaseContext,
