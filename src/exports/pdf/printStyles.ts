@@ -114,6 +114,8 @@ export const PRINT_STYLES = html`
     }
 
     .grid {
+      /* At full width, the page margin clips the last border. */
+      width: calc(100% - 2px);
       font-size: 12px;
       line-height: 14px;
     }
