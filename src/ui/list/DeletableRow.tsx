@@ -8,6 +8,10 @@ import { createThemedStyles, SPACING } from '../theme';
 import { ListRow, type ListRowProps } from './ListRow';
 
 const DELETE_THRESHOLD = 96;
+// Android's back gesture also starts at this edge, and a canceled pan can still open the row.
+const BACK_GESTURE_HIT_SLOP = { right: -24 };
+// Wider than any screen, so a drag to the right remains available for the iOS back gesture.
+const UNREACHABLE_DRAG_OFFSET = 10_000;
 
 type DeletableRowProps = ListRowProps & { onPress: () => void; onDelete: () => void };
 
@@ -20,6 +24,8 @@ export function DeletableRow({ onDelete, ...rowProps }: DeletableRowProps): Reac
   function handleSwipe(): void {
     // The list recycles this row, and a rejected deletion leaves it visible.
     swipeableRef.current?.reset();
+    // reset leaves Swipeable's tap gesture enabled, which would cancel presses on the row.
+    swipeableRef.current?.close();
     onDelete();
   }
 
@@ -27,6 +33,8 @@ export function DeletableRow({ onDelete, ...rowProps }: DeletableRowProps): Reac
     <Swipeable
       ref={swipeableRef}
       rightThreshold={DELETE_THRESHOLD}
+      hitSlop={BACK_GESTURE_HIT_SLOP}
+      dragOffsetFromLeftEdge={UNREACHABLE_DRAG_OFFSET}
       onSwipeableWillOpen={handleSwipe}
       childrenContainerStyle={styles.row}
       renderRightActions={() => (
