@@ -67,7 +67,7 @@ const SCREEN_OPTIONS: NativeStackNavigationOptions = {
 
 export function Navigation(): ReactNode {
   const navigationRef = useNavigationContainerRef();
-  const { crashReporter } = useServices();
+  const { crashReporter, hideSplashScreen } = useServices();
   const { background, border, primary, text } = useColors();
   const theme = {
     ...DefaultTheme,
@@ -87,7 +87,10 @@ export function Navigation(): ReactNode {
       ref={navigationRef}
       theme={theme}
       documentTitle={{ enabled: false }}
-      onReady={recordScreen}
+      onReady={() => {
+        hideSplashScreen();
+        recordScreen();
+      }}
       onStateChange={recordScreen}
     >
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>

@@ -10,10 +10,12 @@ export type FakeInterface = InterfaceServices &
   FakeTimers & {
     DialogHost: ComponentType;
     playedHaptics: HapticKind[];
+    splashScreen: { isVisible: boolean };
   };
 
 export function createFakeInterface(): FakeInterface {
   const playedHaptics: HapticKind[] = [];
+  const splashScreen = { isVisible: true };
   return {
     ...createFakeDialogs(),
     ...createFakeTimers(),
@@ -22,5 +24,9 @@ export function createFakeInterface(): FakeInterface {
     CameraView: FakeCameraView,
     playedHaptics,
     playHaptic: (kind) => playedHaptics.push(kind),
+    splashScreen,
+    hideSplashScreen() {
+      splashScreen.isVisible = false;
+    },
   };
 }

@@ -1,3 +1,5 @@
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+
 import { CameraView } from './CameraView';
 import { DatePicker, TimePicker } from './pickers';
 import { playHaptic } from './playHaptic';
@@ -11,5 +13,6 @@ export const interfaceServices: InterfaceServices = {
   TimePicker,
   CameraView,
   playHaptic,
+  hideSplashScreen,
   startTimer,
 };

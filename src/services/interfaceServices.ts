@@ -7,7 +7,7 @@ import type { CalendarDate } from '../domain/dates';
 
 export type HapticKind = 'success' | 'error' | 'selection';
 
-/** The system's dialogs, pickers, camera view and touch feedback. */
+/** The system's dialogs, pickers, camera view, splash screen and touch feedback. */
 export type InterfaceServices = {
   showDialog: ShowDialog;
   DatePicker: ComponentType<PickerProps<CalendarDate>>;
@@ -17,4 +17,6 @@ export type InterfaceServices = {
   /** Returns the function that cancels the timer. */
   startTimer: (delayMs: number, callback: () => void) => () => void;
   playHaptic: (kind: HapticKind) => void;
+  /** Idempotent. */
+  hideSplashScreen: () => void;
 };

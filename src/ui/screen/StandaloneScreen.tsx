@@ -1,16 +1,27 @@
-import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { type ReactNode, useEffect } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useServices } from '../../services/ServicesContext';
 import { createThemedStyles, GUTTER } from '../theme';
 
-/** A full screen outside the navigator, such as a launch failure. */
+/** A full screen outside the navigator. Without `children`, the splash screen stays above it. */
 export function StandaloneScreen({ children }: { children?: ReactNode }): ReactNode {
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { hideSplashScreen } = useServices();
+  const hasContent = Boolean(children);
+
+  useEffect(() => {
+    if (hasContent) {
+      hideSplashScreen();
+    }
+  }, [hasContent, hideSplashScreen]);
+
   return (
-    <SafeAreaView style={styles.screen}>
+    <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
       <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
-    </SafeAreaView>
+    </View>
   );
 }
 
