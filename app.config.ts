@@ -33,6 +33,8 @@ const config: ExpoConfig = {
   version: packageJson.version,
   // The web platform serves only the browser preview.
   platforms: ['ios', 'android', 'web'],
+  // In landscape, the keyboard and the footer would leave no height for a form's fields.
+  orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   primaryColor: '#0B6B4F',
   icon: './assets/icon.png',

@@ -15,12 +15,12 @@ export function Columns({
   gap = SPACING.sm,
   children,
 }: ColumnsProps): ReactNode {
-  const flexBasis = minColumnWidth * useWindowDimensions().fontScale;
+  const width = minColumnWidth * useWindowDimensions().fontScale;
   return (
     <View style={[styles.row, { gap }]}>
       {Children.map(
         children,
-        (child) => child && <View style={[styles.column, { flexBasis }]}>{child}</View>,
+        (child) => child && <View style={[styles.column, { width }]}>{child}</View>,
       )}
     </View>
   );

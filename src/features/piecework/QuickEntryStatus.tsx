@@ -123,13 +123,14 @@ const useStyles = createThemedStyles((colors) => ({
   },
   message: {
     flexGrow: 1,
-    flexBasis: 0,
+    // Fabric ignores a change of flexBasis on a mounted view.
+    width: 0,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
     paddingVertical: SPACING.xs,
   },
-  errorMessage: { flexBasis: '100%' },
+  errorMessage: { width: '100%' },
   text: { flex: 1 },
   actions: {
     flexDirection: 'row',

@@ -86,5 +86,5 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: SPACING.xs,
   },
-  noteText: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACING.xs },
+  noteText: { flexGrow: 1, maxWidth: '100%', paddingVertical: SPACING.xs },
 });

@@ -53,12 +53,13 @@ export function ListRow({
   label = [title, subtitle, detail, value, valueCaption, badge?.label].filter(Boolean).join(', '),
   ...touchableProps
 }: ListRowProps): ReactNode {
-  const { fontScale } = useWindowDimensions();
+  // Set as width: Fabric keeps a view's first flexBasis, also when the row is recycled.
+  const titleWidth = getMinTitleWidth(title) * useWindowDimensions().fontScale;
   const content = (
     <>
       {leading}
       <View style={styles.content}>
-        <View style={[styles.titles, { flexBasis: getMinTitleWidth(title) * fontScale }]}>
+        <View style={[styles.titles, { width: titleWidth }]}>
           <Text variant="bodyStrong" color={titleColor}>
             {title}
           </Text>

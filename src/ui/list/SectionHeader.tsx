@@ -53,5 +53,6 @@ const styles = StyleSheet.create({
   // The action's 44 pt target supplies the vertical space.
   withAction: { paddingTop: 0, paddingBottom: 0 },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.md },
-  title: { flexGrow: 1, flexShrink: 1 },
+  // With flexShrink, Yoga gives a row's only flexible child a basis of 0, so nothing would wrap.
+  title: { flexGrow: 1, maxWidth: '100%' },
 });
