@@ -2,12 +2,16 @@ import { useLingui } from '@lingui/react/macro';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
+import { estimateTextWidth } from './estimateTextWidth';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { TextInput } from './TextInput';
 import { createThemedStyles, RADII, SPACING } from './theme';
+
+// The gutters, the padding and the icon.
+const NON_TEXT_WIDTH = 70;
 
 type SearchFieldProps = {
   label: string;
@@ -19,13 +23,15 @@ type SearchFieldProps = {
 export function SearchField({ label, value, onChange, autoFocus }: SearchFieldProps): ReactNode {
   const { t } = useLingui();
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const isLabelTooWide = estimateTextWidth([label], 'body') * fontScale > width - NON_TEXT_WIDTH;
   return (
     <View style={styles.field}>
       <Icon icon={Search} color="textMuted" size={18} />
       <TextInput
         role="searchbox"
         aria-label={label}
-        placeholder={label}
+        placeholder={isLabelTooWide ? t`Search` : label}
         value={value}
         onChangeText={onChange}
         autoFocus={autoFocus}

@@ -26,7 +26,7 @@ export function SwitchRow({ value, onChange, isDisabled, ...rowProps }: SwitchRo
             value={value}
             disabled={isDisabled}
             trackColor={{ false: colors.outline, true: colors.primary }}
-            thumbColor={colors.onSummaryCard}
+            thumbColor={value ? colors.onPrimary : colors.onSummaryCard}
           />
         </View>
       }
