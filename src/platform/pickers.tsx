@@ -1,12 +1,13 @@
 import { useLingui } from '@lingui/react/macro';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactNode, useContext, useEffect, useEffectEvent, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
 import { type CalendarDate, createDate, getDateParts, MINUTES_PER_HOUR } from '../domain/dates';
 import { useFormatter } from '../i18n/FormatterProvider';
 import type { PickerProps } from '../services/pickers';
 import { Button } from '../ui/Button';
+import { LockOverlayContext } from '../ui/sheet/LockOverlayContext';
 import { Sheet } from '../ui/sheet/Sheet';
 import { useColors } from '../ui/theme';
 
@@ -14,6 +15,7 @@ type NativePickerProps = PickerProps<Date> & { mode: 'date' | 'time' };
 
 function AndroidPicker({ mode, value, onConfirm, onCancel }: NativePickerProps): ReactNode {
   const { uses24HourClock } = useFormatter();
+  const { isLocked } = useContext(LockOverlayContext);
   const openDialog = useEffectEvent(() =>
     DateTimePickerAndroid.open({
       mode,
@@ -21,12 +23,16 @@ function AndroidPicker({ mode, value, onConfirm, onCancel }: NativePickerProps):
       is24Hour: uses24HourClock,
       onValueChange: (_, date) => onConfirm(date),
       onDismiss: onCancel,
+      onError: onCancel,
     }),
   );
   useEffect(() => {
-    openDialog();
-    return () => void DateTimePickerAndroid.dismiss(mode);
-  }, [mode]);
+    // The dialog is a separate window, which would stay above the lock screen.
+    if (!isLocked) {
+      openDialog();
+      return () => void DateTimePickerAndroid.dismiss(mode);
+    }
+  }, [isLocked, mode]);
   return null;
 }
 

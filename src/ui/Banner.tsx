@@ -8,10 +8,12 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { RADII, SPACING, type Tone, TONES, useToneColors } from './theme';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
 
 type BannerProps = { message: string; tone: Tone; icon?: LucideIcon; onPress?: () => void };
 
 export function Banner({ message, tone, icon = CircleAlert, onPress }: BannerProps): ReactNode {
+  useAnnouncement(tone === 'danger' ? message : undefined);
   const style = [styles.banner, { backgroundColor: useToneColors(tone).container }];
   const color = TONES[tone].foreground;
   const content = (

@@ -1,11 +1,14 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { TextInput as NativeTextInput, StyleSheet, type TextInputProps } from 'react-native';
 
 import { MAX_FONT_SCALE } from './Text';
 import { MIN_TOUCH_SIZE, TYPOGRAPHY, useColors } from './theme';
 
 /** A borderless input in the app's type. Its container draws the box and the focus state. */
-export function TextInput({ style, ...props }: TextInputProps): ReactNode {
+export function TextInput({
+  style,
+  ...props
+}: TextInputProps & { ref?: Ref<NativeTextInput> }): ReactNode {
   const colors = useColors();
   return (
     <NativeTextInput

@@ -1,9 +1,10 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { DeviceEventEmitter, Keyboard, Platform } from 'react-native';
 
 import { updateSettings } from '../../src/database/settings/updateSettings';
 import { createTestDatabase } from '../support/createTestDatabase';
 import { renderApp } from '../support/renderApp';
+import { createPopulatedDatabase } from '../support/storage';
 
 const LOCK_TITLE = 'Payroll Tracking is locked';
 
@@ -72,6 +73,52 @@ describe('App lock on launch', () => {
     const user = await launchWithLock();
 
     expect(user.services.appSwitcherCover.isEnabled).toBe(true);
+  });
+});
+
+describe('App lock over an open sheet', () => {
+  // The Modal is a separate native window, which the hidden state of its React ancestors skips.
+  const IN_MODAL = { includeHiddenElements: true };
+  const getModal = () => screen.UNSAFE_getByType('Modal');
+
+  async function lockOverWorkTypeSheet() {
+    const context = await createPopulatedDatabase();
+    await updateSettings(context, { isLockEnabled: true });
+    const user = await renderApp(context);
+    await user.press('Piecework', 'Add entry', 'Work type');
+    await user.fill('Name', 'Tiling');
+    await resumeAt(user, '12:05:00');
+    return user;
+  }
+
+  it('shows the lock screen inside the presented Modal', async () => {
+    await lockOverWorkTypeSheet();
+
+    expect(within(getModal()).getByText(LOCK_TITLE, IN_MODAL)).toBeOnTheScreen();
+  });
+
+  it('prompts once at launch and once on resume', async () => {
+    const user = await lockOverWorkTypeSheet();
+
+    expect(user.services.authentication.prompts).toHaveLength(2);
+  });
+
+  it('ignores the back button', async () => {
+    const user = await lockOverWorkTypeSheet();
+
+    act(() => getModal().props.onRequestClose());
+    await user.waitUntilIdle();
+
+    expect(screen.queryByText('Discard changes?')).toBeNull();
+  });
+
+  it('keeps the text typed in the sheet', async () => {
+    const user = await lockOverWorkTypeSheet();
+    user.services.authentication.promptResult = 'success';
+
+    fireEvent.press(screen.getByLabelText('Unlock'));
+
+    expect(await screen.findByDisplayValue('Tiling')).toBeOnTheScreen();
   });
 });
 

@@ -2,7 +2,6 @@ import { type ReactNode, useEffect, useMemo, useRef } from 'react';
 import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
 
 import { type Services, ServicesContext, useServices } from '../../services/ServicesContext';
-import { ModalVisibilityContext } from '../../ui/sheet/ModalVisibilityContext';
 import { useSettings } from '../shared/SettingsProvider';
 
 type LockableContentProps = { isLocked: boolean; children: ReactNode };
@@ -46,7 +45,7 @@ export function LockableContent({ isLocked, children }: LockableContentProps): R
       style={[styles.content, isLocked && styles.hidden]}
     >
       <ServicesContext value={isLockEnabled ? guardedServices : services}>
-        <ModalVisibilityContext value={!isLocked}>{children}</ModalVisibilityContext>
+        {children}
       </ServicesContext>
     </View>
   );

@@ -12,7 +12,7 @@ import { Sheet, type SheetProps } from '../../ui/sheet/Sheet';
 type ShiftTimesSheetProps = Pick<SheetProps, 'title' | 'onClose'> & {
   times: ShiftTimes;
   onChange: (times: ShiftTimes) => void;
-  /** Shown below the submit button. */
+  /** Shown below the fields. */
   children?: ReactNode;
 };
 
@@ -33,9 +33,8 @@ export function ShiftTimesSheet({
     },
   });
   return (
-    <Sheet {...sheetProps}>
+    <Sheet {...sheetProps} footer={<SubmitButton form={form} label={t`Use these times`} />}>
       <ShiftTimeFields fields={form.fields} />
-      <SubmitButton form={form} label={t`Use these times`} />
       {children}
     </Sheet>
   );

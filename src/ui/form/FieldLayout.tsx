@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { CONTROL_HEIGHT, createThemedStyles, RADII, SPACING } from '../theme';
+import { useAnnouncement } from '../useAnnouncement';
 
 export type FieldTexts = { label: string; hint?: string };
 
@@ -12,6 +13,7 @@ type FieldLayoutProps = FieldTexts & { error?: string; ref?: Ref<View>; children
 
 export function FieldLayout({ label, hint, error, ref, children }: FieldLayoutProps): ReactNode {
   const styles = useFieldStyles();
+  useAnnouncement(error && `${label}, ${error}`);
   return (
     <View ref={ref} collapsable={false} style={styles.field}>
       <Text variant="label" style={styles.text}>
@@ -19,7 +21,7 @@ export function FieldLayout({ label, hint, error, ref, children }: FieldLayoutPr
       </Text>
       {children}
       {error !== undefined && (
-        <View accessible role="alert" aria-live="polite" style={[styles.error, styles.text]}>
+        <View accessible role="alert" style={[styles.error, styles.text]}>
           <Icon icon={CircleAlert} color="danger" size={18} />
           <Text variant="captionStrong" color="danger" style={styles.errorText}>
             {error}

@@ -1,12 +1,14 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useContext, useState } from 'react';
 import { StyleSheet, type TextInputProps, View } from 'react-native';
 
+import { SetFocusedFieldContext } from '../sheet/SheetScrollContent';
 import { Text } from '../Text';
 import { TextInput } from '../TextInput';
 import { SPACING } from '../theme';
 import { FieldLayout, type FieldTexts, useFieldStyles } from './FieldLayout';
 import { useFieldError } from './useFieldError';
 import type { FieldBinding } from './useParsedForm';
+import { useReturnKey } from './useReturnKey';
 
 export type TextFieldProps = FieldTexts &
   Pick<
@@ -28,6 +30,8 @@ export function TextField({
 }: TextFieldProps): ReactNode {
   const fieldStyles = useFieldStyles();
   const { error, onBlur, containerRef } = useFieldError(field);
+  const returnKeyProps = useReturnKey(field, inputProps);
+  const setFocusedField = useContext(SetFocusedFieldContext);
   const [isFocused, setIsFocused] = useState(false);
   return (
     <FieldLayout ref={containerRef} label={label} hint={hint} error={error}>
@@ -41,12 +45,17 @@ export function TextField({
         {prefix !== undefined && <Text color="textMuted">{prefix}</Text>}
         <TextInput
           {...inputProps}
+          {...returnKeyProps}
           aria-label={label}
           value={field.value}
           onChangeText={field.setValue}
-          onFocus={() => setIsFocused(true)}
+          onFocus={() => {
+            setIsFocused(true);
+            setFocusedField?.(containerRef.current);
+          }}
           onBlur={() => {
             setIsFocused(false);
+            setFocusedField?.(null);
             onBlur();
           }}
           style={inputProps.multiline && styles.multiline}

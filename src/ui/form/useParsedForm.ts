@@ -1,6 +1,7 @@
 import { type AnyFormApi, useForm, useStore } from '@tanstack/react-form';
 import { useRef, useState } from 'react';
 
+import { type FocusOrder, useFocusOrder } from './useFocusOrder';
 import { ValidationError, type ValidationIssue } from '../../domain/ValidationError';
 import { useServices } from '../../services/ServicesContext';
 
@@ -19,7 +20,7 @@ type ParsedValues<Values, FieldParsers> = {
 };
 
 export type FormOptions<Values, FieldParsers> = {
-  /** Read once, on mount. List them in screen order: Save scrolls to the first invalid one. */
+  /** Read once, on mount. List them in screen order, which Next and scrolling to an error follow. */
   defaultValues: Values;
   parsers: FieldParsers;
   /** Shows an issue thrown by `onSubmit` beside a field. Other errors appear above the button. */
@@ -34,6 +35,7 @@ export type FieldBinding<Value> = {
   value: Value;
   setValue: (value: Value) => void;
   submitIssue: ValidationIssue | undefined;
+  focusOrder: FocusOrder;
 };
 
 export type FormStatus = {
@@ -104,6 +106,7 @@ export function useParsedForm<Values extends object, FieldParsers extends Parser
   });
   const values = useStore(api.store, (state) => state.values);
   const isSubmitting = useStore(api.store, (state) => state.isSubmitting);
+  const focusOrder = useFocusOrder(Object.keys(values));
 
   const submitIssue = submitError instanceof ValidationError ? submitError.issue : undefined;
   const issueFieldName = submitIssue && issueFields?.[submitIssue.code];
@@ -114,6 +117,7 @@ export function useParsedForm<Values extends object, FieldParsers extends Parser
       api,
       name,
       value,
+      focusOrder,
       submitIssue: name === issueFieldName ? submitIssue : undefined,
       setValue(nextValue) {
         setSubmitError(null);

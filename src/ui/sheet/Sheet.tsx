@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useContext } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -11,7 +11,8 @@ import { BottomPaddingContext } from '../screen/BottomPaddingContext';
 import { ScrollIntoViewContext } from '../screen/ScrollContent';
 import { Text } from '../Text';
 import { createThemedStyles, GUTTER, RADII, SPACING } from '../theme';
-import { ModalVisibilityContext } from './ModalVisibilityContext';
+import { LockableModal } from './LockableModal';
+import { SheetScrollContent } from './SheetScrollContent';
 
 export type SheetProps = {
   title: string;
@@ -22,7 +23,10 @@ export type SheetProps = {
   children: ReactNode;
 };
 
-/** A bottom sheet, open while it is mounted. Android's back button closes it. */
+/**
+ * A bottom sheet, open while it is mounted. Android's back button closes it. The app lock unmounts
+ * `children`, so typed state belongs in the component that renders the sheet.
+ */
 export function Sheet({
   title,
   onClose,
@@ -33,26 +37,23 @@ export function Sheet({
   const { t } = useLingui();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isVisible = useContext(ModalVisibilityContext);
   const safeAreaStyle = {
     marginTop: insets.top + 2 * SPACING.xl,
     paddingBottom: insets.bottom + SPACING.lg,
   };
   return (
-    <Modal
-      visible={isVisible}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={onClose}
-    >
+    <LockableModal onClose={onClose}>
       <Pressable
         aria-hidden
         tabIndex={-1}
         onPress={onClose}
         style={[StyleSheet.absoluteFill, styles.scrim]}
       />
-      <KeyboardAvoidingView behavior="padding" style={styles.container}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={styles.container}
+      >
         <FadeInView
           onAccessibilityEscape={onClose}
           style={[styles.sheet, layout === 'fixed' && styles.fullHeight, safeAreaStyle]}
@@ -70,23 +71,13 @@ export function Sheet({
           </View>
           <BottomPaddingContext value={0}>
             <ScrollIntoViewContext value={null}>
-              {layout === 'fixed' ? (
-                children
-              ) : (
-                <ScrollView
-                  keyboardShouldPersistTaps="handled"
-                  alwaysBounceVertical={false}
-                  contentContainerStyle={styles.content}
-                >
-                  {children}
-                </ScrollView>
-              )}
+              {layout === 'fixed' ? children : <SheetScrollContent>{children}</SheetScrollContent>}
             </ScrollIntoViewContext>
           </BottomPaddingContext>
           {footer}
         </FadeInView>
       </KeyboardAvoidingView>
-    </Modal>
+    </LockableModal>
   );
 }
 
@@ -105,5 +96,4 @@ const useStyles = createThemedStyles((colors) => ({
   fullHeight: { flexGrow: 1, flexBasis: 0 },
   header: { flexDirection: 'row', alignItems: 'center', marginEnd: -SPACING.sm },
   title: { flex: 1, paddingStart: SPACING.xs },
-  content: { gap: SPACING.md },
 }));
