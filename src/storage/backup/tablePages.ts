@@ -1,3 +1,4 @@
+import { strToU8 } from 'fflate';
 import { DEFAULT_MIGRATION_TABLE, sql } from 'kysely';
 
 import type { TableDescription } from './manifest';
@@ -49,12 +50,12 @@ export function createPageReader(
     const page = await database
       .selectFrom(rows.as('page'))
       .select([
-        sql<Uint8Array>`CAST(json_group_array(json_array(${columns})) AS BLOB)`.as('bytes'),
+        sql<string>`json_group_array(json_array(${columns}))`.as('json'),
         sql<number>`max(pageRowId)`.as('lastRowId'),
       ])
       .executeTakeFirstOrThrow();
     lastRowId = page.lastRowId;
-    return page.bytes;
+    return strToU8(page.json);
   };
 }
 
