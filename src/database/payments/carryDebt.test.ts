@@ -87,6 +87,13 @@ describe('carryDebt', () => {
 });
 
 describe('deleteCarriedDebts', () => {
+  it('deletes nothing for a period that no longer exists', async () => {
+    const { context, key } = await createDebtFixture();
+    await carryDebt(context, key);
+
+    expect(await deleteCarriedDebts(context, { periodId: 'regrouped' })).toEqual([]);
+  });
+
   it('makes the line owe again', async () => {
     const { context, periodId, workerId, key } = await createDebtFixture();
     await carryDebt(context, key);

@@ -3,7 +3,6 @@ import type { MoneyAdjustment } from '../../domain/records';
 import { ValidationError } from '../../domain/ValidationError';
 import type { PayrollFilter } from '../payroll/getPeriodPayroll';
 import { createScopeFilter } from '../payroll/payScope';
-import { getPeriod } from '../periods/findPeriod';
 import { type DatabaseContext, runTransaction } from '../transaction';
 
 /** Reverts `carryDebt`, so that the lines of `periodId` owe again. Returns the deleted advances. */
@@ -12,7 +11,12 @@ export function deleteCarriedDebts(
   { periodId, workerIds }: PayrollFilter,
 ): Promise<MoneyAdjustment[]> {
   return runTransaction(context, async (context) => {
-    const periods = [await getPeriod(context, periodId)];
+    // Empty if the period has been reopened and regrouped; its advances are then already deleted.
+    const periods = await context.database
+      .selectFrom('period')
+      .selectAll()
+      .where('id', '=', periodId)
+      .execute();
     const advances = await context.database
       .deleteFrom('adjustment')
       .where(createScopeFilter({ periods, workerIds }, 'sourcePeriodId'))
