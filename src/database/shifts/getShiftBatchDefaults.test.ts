@@ -43,6 +43,25 @@ describe('getShiftBatchDefaults', () => {
     });
   });
 
+  it('keeps a worker who was absent on the last logged date in the crew', async () => {
+    await insertShift(context, { workerId, date: '2027-01-13' });
+    await insertAbsence(context, { workerId, date: '2027-01-14' });
+    await insertShift(context, { workerId: (await insertWorker(context)).id, date: '2027-01-14' });
+
+    const { workers } = await getShiftBatchDefaults(context, DATE);
+
+    expect(workers[0].wasInPreviousCrew).toBe(true);
+  });
+
+  it('excludes an absent worker without any shift from the crew', async () => {
+    await insertAbsence(context, { workerId, date: '2027-01-14' });
+    await insertShift(context, { workerId: (await insertWorker(context)).id, date: '2027-01-14' });
+
+    const { workers } = await getShiftBatchDefaults(context, DATE);
+
+    expect(workers[0].wasInPreviousCrew).toBe(false);
+  });
+
   it('returns the times that most of the previous crew worked', async () => {
     for (const end of ['19:00', '17:00', '17:00']) {
       await insertShift(context, {

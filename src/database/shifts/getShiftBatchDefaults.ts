@@ -11,6 +11,7 @@ type ActiveWorker = Pick<Worker, 'id' | 'name' | 'number' | 'role'>;
 type CurrentAbsence = { groupId: string; kind: AbsenceKind; endDate: CalendarDate };
 
 export type ShiftBatchWorker = ActiveWorker & {
+  /** Worked on the previous date, or was absent on it and has an earlier shift. */
   wasInPreviousCrew: boolean;
   /** From the worker's last shift before the date. */
   lastTimes: ShiftTimes | null;
@@ -103,6 +104,9 @@ async function readDefaults(
   const lastShiftsByWorker = new Map(lastShifts.map((shift) => [shift.workerId, shift]));
   const previousDate = lastShifts[0]?.date ?? null;
   const previousShifts = lastShifts.filter((shift) => shift.date === previousDate);
+  const previousAbsences = previousDate
+    ? await getAbsencesByWorker(context, { ...workersOnDate, date: previousDate })
+    : new Map<string, CurrentAbsence>();
   return {
     previousDate,
     commonTimes: findMostCommonTimes(previousShifts.map(getTimes)) ?? null,
@@ -110,7 +114,9 @@ async function readDefaults(
       const lastShift = lastShiftsByWorker.get(worker.id);
       return {
         ...worker,
-        wasInPreviousCrew: lastShift?.date === previousDate,
+        wasInPreviousCrew:
+          lastShift !== undefined &&
+          (lastShift.date === previousDate || previousAbsences.has(worker.id)),
         lastTimes: lastShift ? getTimes(lastShift) : null,
         shifts: shiftsByWorker.get(worker.id) ?? [],
         absence: absencesByWorker.get(worker.id) ?? null,
