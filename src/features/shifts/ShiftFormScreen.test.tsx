@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 
 import { createTestDatabase } from '../../../test/support/createTestDatabase';
 import { insertAbsence, insertShift, insertWorker } from '../../../test/support/insertRecords';
+import { createClosedSalaryFixture } from '../../../test/support/payrollFixtures';
 import { renderApp } from '../../../test/support/renderApp';
 
 async function createDatabaseWithWorker(options) {
@@ -121,6 +122,18 @@ describe('Shift form', () => {
     expect(await context.database.selectFrom('absence').selectAll().execute()).toEqual([]);
   });
 
+  it('clears the closed-period error after the period is reopened', async () => {
+    const { context } = await createClosedSalaryFixture();
+    const user = await openNewShift(context);
+    await user.pickDate('Date', '2027-01-14');
+    await user.press('Save shift');
+    expect(screen.getByText('Period closed — reopen to edit')).toBeVisible();
+
+    await user.press(/^This period is closed/, 'Reopen', 'Reopen', 'Back');
+
+    expect(screen.queryByText('Period closed — reopen to edit')).toBeNull();
+  });
+
   it('starts one transaction on a double tap', async () => {
     const { context } = await createDatabaseWithWorker();
     const user = await openNewShift(context);
@@ -154,7 +167,7 @@ describe('Shift form', () => {
     expect(screen.getByText('No shifts in this period')).toBeVisible();
   });
 
-  it('leads to adding a worker when there is none', async () => {
+  it('offers Add worker when no worker exists', async () => {
     await openNewShift(await createTestDatabase());
 
     expect(screen.getByRole('button', { name: 'Add worker' })).toBeVisible();

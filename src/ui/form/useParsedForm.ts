@@ -49,6 +49,7 @@ export type FormStatus = {
 export type ParsedForm<Values> = FormStatus & {
   values: Values;
   fields: { [Name in keyof Values]: FieldBinding<Values[Name]> };
+  clearSubmitError: () => void;
 };
 
 function parseValues<Values extends object>(
@@ -147,5 +148,6 @@ export function useParsedForm<Values extends object, FieldParsers extends Parser
     isSubmitting,
     formError: issueFieldName ? null : submitError,
     submit,
+    clearSubmitError: () => setSubmitError(null),
   };
 }

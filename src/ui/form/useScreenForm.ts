@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 
 import { useConfirmDiscard } from './useConfirmDiscard';
 import { type FormOptions, type ParsedForm, type Parsers, useParsedForm } from './useParsedForm';
@@ -17,6 +17,10 @@ export function useScreenForm<Values extends object, FieldParsers extends Parser
   const confirmDiscard = useConfirmDiscard();
   const form = useParsedForm(options);
   const isClosedRef = useRef(false);
+
+  // Another screen can remove the error's cause, for example by reopening the period.
+  const { clearSubmitError } = form;
+  useEffect(() => navigation.addListener('blur', clearSubmitError), [navigation, clearSubmitError]);
 
   usePreventRemove(form.isDirty, async ({ data }) => {
     if (isClosedRef.current || (await confirmDiscard())) {
