@@ -7,6 +7,7 @@ import type { NumberFormats } from './numberFormats';
 import { addDays, type CalendarDate, getDateParts, MINUTES_PER_HOUR } from '../domain/dates';
 import { multiplyAndRound } from '../domain/money';
 import type { Rate, ShiftTimes, Unit } from '../domain/records';
+import { endsNextDay } from '../domain/shifts/shiftLength';
 
 /** Formats that combine a number or a date with translated words. */
 export type WorkFormats = {
@@ -43,7 +44,7 @@ export function createWorkFormats(i18n: I18n, formats: NumberFormats & DateForma
     },
     formatShiftTimes({ startMinute, endMinute }) {
       const times = `${formats.formatTime(startMinute)} – ${formats.formatTime(endMinute)}`;
-      return endMinute <= startMinute ? i18n._(msg`${times} next day`) : times;
+      return endsNextDay({ startMinute, endMinute }) ? i18n._(msg`${times} next day`) : times;
     },
     formatRelativeDate(date, today) {
       const dateText = formats.formatDate(date);

@@ -19,9 +19,13 @@ export const BREAK_MINUTES_RULE: NumberRule = { decimals: 0, minimum: 0, maximum
 /** A shift with more worked minutes needs confirmation. */
 export const LONG_SHIFT_MINUTES = 16 * MINUTES_PER_HOUR;
 
+export function endsNextDay(times: Omit<ShiftTimes, 'breakMinutes'>): boolean {
+  return times.endMinute <= times.startMinute;
+}
+
 /** Returns the minutes from start to end by the wall clock, break included. */
-export function getSpanMinutes({ startMinute, endMinute }: ShiftTimes): number {
-  return endMinute - startMinute + (endMinute <= startMinute ? MINUTES_PER_DAY : 0);
+export function getSpanMinutes(times: ShiftTimes): number {
+  return times.endMinute - times.startMinute + (endsNextDay(times) ? MINUTES_PER_DAY : 0);
 }
 
 /** Returns the worked minutes by the wall clock; 0 when the break fills the shift. */

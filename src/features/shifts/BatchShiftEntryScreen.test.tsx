@@ -93,6 +93,17 @@ describe('Log the day', () => {
     expect(screen.getByLabelText('Nothing to save')).toBeDisabled();
   });
 
+  it('opens the second of two logged shifts', async () => {
+    const workerId = await insertCrewMember('Amina');
+    await insertShift(context, { workerId, end: '12:00' });
+    await insertShift(context, { workerId, start: '13:00' });
+    const user = await openBatch();
+
+    await user.press('Amina', /^1:00/);
+
+    expect(screen.getByLabelText('Start, 1:00 PM')).toBeVisible();
+  });
+
   it('does not select an omitted worker when a saved day is opened again', async () => {
     await insertCrew(3);
     const user = await openBatch();
@@ -165,6 +176,12 @@ describe('Log the day, with a day worker and a night worker', () => {
     expect(await getMinutesByName()).toEqual({ Amina: 450, Hugo: 450 });
   });
 
+  it("resets one worker to the crew's times", async () => {
+    await user.press('Hugo', 'Crew’s times', 'Save 2 shifts');
+
+    expect(await getMinutesByName()).toEqual({ Amina: 480, Hugo: 480 });
+  });
+
   it('changes the times of one worker', async () => {
     await user.press('Amina');
     await user.pickTime('End', '12:00');
@@ -210,6 +227,15 @@ describe('Log the day, with a day worker and a night worker', () => {
     await user.press('Shift for Hugo', 'Close');
 
     expect(screen.getByText('Discard changes?')).toBeVisible();
+  });
+
+  it('keeps the times in a sheet when the user declines to discard them', async () => {
+    await user.press('Amina');
+    await user.pickTime('End', '12:00');
+
+    await user.press('Close', 'Keep editing');
+
+    expect(screen.getByLabelText('End, 12:00 PM')).toBeOnTheScreen();
   });
 
   it('closes without asking after only the date changed', async () => {

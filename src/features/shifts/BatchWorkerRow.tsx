@@ -5,7 +5,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { isAbsenceChoice, type ShiftBatchRow } from './shiftBatchDraft';
 import type { ShiftBatchForm } from './useShiftBatchForm';
 import type { WorkerEntryIssue } from '../../domain/issues/entryIssue';
-import { getClockMinutes } from '../../domain/shifts/shiftLength';
+import { endsNextDay, getClockMinutes } from '../../domain/shifts/shiftLength';
 import { describeIssue } from '../../i18n/errors/describeError';
 import { useFormatter } from '../../i18n/FormatterProvider';
 import { joinDetails } from '../../i18n/joinDetails';
@@ -49,9 +49,14 @@ export const BatchWorkerRow = memo(function BatchWorkerRow({
       return { subtitle: joinDetails(t`Not working`, hint) };
     }
     const hours = formatter.formatHours(getClockMinutes(times));
-    return hasOwnTimes
-      ? { subtitle: joinDetails(formatter.formatShiftTimes(times), hours), subtitleColor: 'info' }
-      : { subtitle: hours };
+    if (!hasOwnTimes) {
+      return { subtitle: hours };
+    }
+    const timesText = formatter.formatShiftTimes(times);
+    // The "next day" suffix leaves no width for the hours on the same line.
+    return endsNextDay(times)
+      ? { subtitle: timesText, subtitleColor: 'info', detail: hours }
+      : { subtitle: joinDetails(timesText, hours), subtitleColor: 'info' };
   }
 
   return (

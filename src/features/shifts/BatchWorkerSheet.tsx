@@ -1,14 +1,17 @@
 import { useLingui } from '@lingui/react/macro';
+import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 
 import type { ShiftBatchRow, WorkerEdit } from './shiftBatchDraft';
 import { ShiftTimesSheet } from './ShiftTimesSheet';
 import { ABSENCE_KINDS, type ShiftTimes } from '../../domain/records';
 import { hasSameTimes } from '../../domain/shifts/shiftLength';
+import { useFormatter } from '../../i18n/FormatterProvider';
 import { ABSENCE_KIND_LABELS } from '../../i18n/labels';
 import { RowCard } from '../../ui/Card';
 import { FieldLayout } from '../../ui/form/FieldLayout';
 import { IconTile } from '../../ui/IconTile';
+import { ListRow } from '../../ui/list/ListRow';
 import { RadioRow } from '../../ui/list/RadioRow';
 import { ENTRY_ICONS } from '../shared/entryIcons';
 
@@ -26,6 +29,13 @@ export function BatchWorkerSheet({
   onClose,
 }: BatchWorkerSheetProps): ReactNode {
   const { t } = useLingui();
+  const { formatShiftTimes } = useFormatter();
+
+  function applyEdit(edit: WorkerEdit): void {
+    onEdit(edit);
+    onClose();
+  }
+
   return (
     <ShiftTimesSheet
       title={row.worker.label}
@@ -35,6 +45,17 @@ export function BatchWorkerSheet({
         onEdit({ choice: 'shift', times: hasSameTimes(times, crewTimes) ? 'crew' : times })
       }
     >
+      {row.hasOwnTimes && (
+        <RowCard>
+          <ListRow
+            leading={<IconTile icon={Users} tone="primary" />}
+            title={t`Crew’s times`}
+            subtitle={formatShiftTimes(crewTimes)}
+            hasChevron
+            onPress={() => applyEdit({ choice: 'shift', times: 'crew' })}
+          />
+        </RowCard>
+      )}
       <FieldLayout label={t`Or mark absent`}>
         <RowCard>
           {ABSENCE_KINDS.map((kind) => (
@@ -43,10 +64,7 @@ export function BatchWorkerSheet({
               leading={<IconTile {...ENTRY_ICONS[kind]} />}
               title={t(ABSENCE_KIND_LABELS[kind])}
               isSelected={row.choice === kind}
-              onPress={() => {
-                onEdit({ choice: kind });
-                onClose();
-              }}
+              onPress={() => applyEdit({ choice: kind })}
             />
           ))}
         </RowCard>

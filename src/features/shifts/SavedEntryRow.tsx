@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import type { ShiftBatchRow } from './shiftBatchDraft';
 import type { CalendarDate } from '../../domain/dates';
@@ -10,15 +10,17 @@ import { joinDetails } from '../../i18n/joinDetails';
 import { ABSENCE_KIND_LABELS } from '../../i18n/labels';
 import { ListRow } from '../../ui/list/ListRow';
 import { ENTRY_ICONS } from '../shared/entryIcons';
+import { ShiftChoiceSheet } from '../shared/ShiftChoiceSheet';
 import { WorkerAvatar } from '../shared/WorkerAvatar';
 
 type SavedEntryRowProps = Pick<ShiftBatchRow, 'worker'> & { date: CalendarDate };
 
-/** A worker who already has an absence or shifts on `date`. Opens the absence or the first shift. */
+/** A worker who already has an absence or shifts on `date`. */
 export function SavedEntryRow({ worker, date }: SavedEntryRowProps): ReactNode {
   const { t } = useLingui();
   const { formatDate, formatHours, formatShiftTimes } = useFormatter();
   const { navigate } = useNavigation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { absence, shifts } = worker;
   const workerProps = { leading: <WorkerAvatar worker={worker} />, title: worker.label };
 
@@ -36,11 +38,24 @@ export function SavedEntryRow({ worker, date }: SavedEntryRowProps): ReactNode {
   }
   const hours = formatHours(sumBy(shifts, ({ workedMinutes }) => workedMinutes));
   return (
-    <ListRow
-      {...workerProps}
-      subtitle={joinDetails(...shifts.map(formatShiftTimes), hours)}
-      badge={{ label: t({ message: 'Logged', context: 'shift' }), tone: 'primary' }}
-      onPress={() => navigate('ShiftForm', { shiftId: shifts[0]?.id })}
-    />
+    <>
+      <ListRow
+        {...workerProps}
+        subtitle={joinDetails(...shifts.map(formatShiftTimes), hours)}
+        badge={{ label: t({ message: 'Logged', context: 'shift' }), tone: 'primary' }}
+        onPress={() =>
+          shifts.length > 1
+            ? setIsSheetOpen(true)
+            : navigate('ShiftForm', { shiftId: shifts[0]?.id })
+        }
+      />
+      {isSheetOpen && (
+        <ShiftChoiceSheet
+          title={worker.label}
+          shifts={shifts}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
   );
 }

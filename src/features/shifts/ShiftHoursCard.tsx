@@ -5,6 +5,7 @@ import { getOvertimeBasis } from '../../database/shifts/getOvertimeBasis';
 import type { Shift } from '../../domain/records';
 import {
   type DatedShiftTimes,
+  endsNextDay,
   getClockMinutes,
   hasSameDateAndTimes,
 } from '../../domain/shifts/shiftLength';
@@ -52,7 +53,7 @@ export function ShiftHoursCard({
     <ResultCard
       {...ENTRY_ICONS.shift}
       title={t`Hours`}
-      subtitle={joinDetails(span.endMinute <= span.startMinute && t`Ends next day`, overtimeText)}
+      subtitle={joinDetails(endsNextDay(span) && t`Ends next day`, overtimeText)}
       value={formatHours(workedMinutes)}
     />
   );

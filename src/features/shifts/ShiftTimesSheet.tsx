@@ -5,6 +5,7 @@ import { getShiftTimeValues, ShiftTimeFields } from './ShiftTimeFields';
 import type { ShiftTimes } from '../../domain/records';
 import { BREAK_MINUTES_RULE } from '../../domain/shifts/shiftLength';
 import { SubmitButton } from '../../ui/form/SubmitButton';
+import { useConfirmDiscard } from '../../ui/form/useConfirmDiscard';
 import { useNumberInput } from '../../ui/form/useNumberInput';
 import { useParsedForm } from '../../ui/form/useParsedForm';
 import { Sheet, type SheetProps } from '../../ui/sheet/Sheet';
@@ -17,23 +18,36 @@ type ShiftTimesSheetProps = Pick<SheetProps, 'title' | 'onClose'> & {
 };
 
 export function ShiftTimesSheet({
+  title,
   times,
   onChange,
+  onClose,
   children,
-  ...sheetProps
 }: ShiftTimesSheetProps): ReactNode {
   const { t } = useLingui();
   const { parseNumber } = useNumberInput();
+  const confirmDiscard = useConfirmDiscard();
   const form = useParsedForm({
     defaultValues: getShiftTimeValues(times),
     parsers: { breakMinutes: (text) => parseNumber(text, BREAK_MINUTES_RULE) },
     async onSubmit({ span, breakMinutes }) {
       onChange({ ...span, breakMinutes });
-      sheetProps.onClose();
+      onClose();
     },
   });
+
+  async function requestClose(): Promise<void> {
+    if (!form.isDirty || (await confirmDiscard())) {
+      onClose();
+    }
+  }
+
   return (
-    <Sheet {...sheetProps} footer={<SubmitButton form={form} label={t`Use these times`} />}>
+    <Sheet
+      title={title}
+      onClose={requestClose}
+      footer={<SubmitButton form={form} label={t`Use these times`} />}
+    >
       <ShiftTimeFields fields={form.fields} />
       {children}
     </Sheet>

@@ -32,7 +32,7 @@ export type ShiftBatchForm = FormStatus &
     query: DatabaseQuery<ShiftBatchDefaults>;
     date: CalendarDate;
     searchText: string;
-    /** From the last refused save, without the workers that were edited since. */
+    /** From the last rejected save, without the workers that were edited since. */
     conflicts: readonly WorkerConflict[];
     selectDate: (date: CalendarDate) => void;
     setSearchText: (text: string) => void;

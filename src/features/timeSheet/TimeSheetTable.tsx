@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useMemo, useState } from 'react';
 
 import { createTimeSheetColumns, type WorkerRow } from './createTimeSheetColumns';
-import { type ShiftChoice, ShiftChoiceSheet } from './ShiftChoiceSheet';
 import { TimeSheetLegend } from './TimeSheetLegend';
 import type { TimeSheet, TimeSheetCell } from '../../domain/entries/buildTimeSheet';
 import { useFormatter } from '../../i18n/FormatterProvider';
 import { joinDetails } from '../../i18n/joinDetails';
 import { DataTable } from '../../ui/table/DataTable';
+import { type ShiftChoice, ShiftChoiceSheet } from '../shared/ShiftChoiceSheet';
 import { useToday } from '../shared/TodayProvider';
 import { useWorkerDirectory } from '../shared/useWorkerDirectory';
 

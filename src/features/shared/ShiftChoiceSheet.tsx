@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { ENTRY_ICONS } from './entryIcons';
 import type { Shift } from '../../domain/records';
 import { useFormatter } from '../../i18n/FormatterProvider';
 import { RowCard } from '../../ui/Card';
 import { IconTile } from '../../ui/IconTile';
 import { ListRow } from '../../ui/list/ListRow';
 import { Sheet } from '../../ui/sheet/Sheet';
-import { ENTRY_ICONS } from '../shared/entryIcons';
 
 export type ShiftChoice = { title: string; shifts: readonly Shift[] };
 
