@@ -15,5 +15,6 @@ export type WorkerIssue =
   | { code: 'rateRequired' }
   | { code: 'ratesNotRestorable' }
   | { code: 'salaryBeforeFirstPeriod'; startDate: CalendarDate; periodStartDate: CalendarDate }
+  | { code: 'noListedNames' }
   | { code: 'listedNameTooLong'; lineNumber: number; namePrefix: string; maxLength: number }
   | { code: 'tooManyNames'; nameCount: number; maxCount: number };

@@ -48,7 +48,7 @@ export function WorkerImportForm({
     // Parsers run on each keystroke in any field, so `parseNameList` runs in `onSubmit` instead.
     parsers: { namesText: (text) => requireChoice(text || null), baseRate: parseBaseRate },
     issueFields: {
-      required: 'namesText',
+      noListedNames: 'namesText',
       listedNameTooLong: 'namesText',
       tooManyNames: 'namesText',
       ...START_DATE_ISSUE_FIELDS,
@@ -59,7 +59,7 @@ export function WorkerImportForm({
         .map(({ name }) => ({ name, ...terms }));
       const workerCount = workers.length;
       if (workerCount === 0) {
-        throw new ValidationError({ code: 'required' });
+        throw new ValidationError({ code: 'noListedNames' });
       }
       const workerIds = (await saveWorkers({ workers })).map(({ id }) => id);
       showSuccess(

@@ -85,6 +85,8 @@ describe('Worker import', () => {
 
     await user.press('Add workers');
 
-    expect(screen.getByRole('alert')).toHaveTextContent('Fill in this field.');
+    expect(screen.getByRole('alert')).toHaveTextContent(
+      'This list has no names. Put one name on each line.',
+    );
   });
 });

@@ -34,6 +34,7 @@ export const WORKER_MESSAGES: IssueMessages<WorkerIssue> = {
     const firstDate = formatDate(periodStartDate, 'withYear');
     return msg`This would add a salary back to ${date}, before your first period. Start the salary on ${firstDate} or later.`;
   },
+  noListedNames: () => msg`This list has no names. Put one name on each line.`,
   listedNameTooLong: ({ lineNumber, namePrefix, maxLength }) =>
     msg`${plural(maxLength, {
       one: `Line ${lineNumber} (“${namePrefix}…”) is longer than # character. Put one name on each line.`,
