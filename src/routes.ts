@@ -11,7 +11,7 @@ export type RouteParams = {
 
   Workers: undefined;
   WorkerDetail: { workerId: string; date?: CalendarDate };
-  WorkerForm: { workerId?: string };
+  WorkerForm: { workerId?: string; opensListOnSave?: boolean };
   WorkerImport: undefined;
   WorkerArchive: { workerIds: string[] };
   WorkerRestore: { workerId: string };

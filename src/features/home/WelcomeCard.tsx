@@ -39,7 +39,7 @@ export function WelcomeCard(): ReactNode {
         label={t`Add worker`}
         icon={UserPlus}
         variant="accent"
-        onPress={() => navigation.navigate('WorkerForm', {})}
+        onPress={() => navigation.navigate('WorkerForm', { opensListOnSave: true })}
       />
     </View>
   );

@@ -1,4 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
+import Archive from 'lucide-react-native/icons/archive';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import type { ReactNode } from 'react';
 
@@ -14,6 +15,7 @@ import { requireChoice, tryParse } from '../../domain/parsing';
 import { hasSameTerms } from '../../domain/workers/rateHistory';
 import { WORKER_DETAIL_PARSERS, WORKER_NUMBER_RULE } from '../../domain/workers/workerRules';
 import { Banner } from '../../ui/Banner';
+import { Button } from '../../ui/Button';
 import { SubmitButton } from '../../ui/form/SubmitButton';
 import { TextField } from '../../ui/form/TextField';
 import { useNumberInput } from '../../ui/form/useNumberInput';
@@ -23,9 +25,22 @@ import { DateField } from '../shared/DateField';
 import { useDatabaseMutation } from '../shared/useDatabaseMutation';
 import { useFeedback } from '../shared/useFeedback';
 
-type WorkerFormProps = WorkerFormData & { title: string; onOpenImport: () => void };
+type WorkerFormProps = WorkerFormData & {
+  title: string;
+  /** Replaces going back after a save. */
+  onSaved: (() => void) | undefined;
+  onOpenImport: () => void;
+  onOpenArchive: (workerId: string) => void;
+};
 
-export function WorkerForm({ title, worker, defaults, onOpenImport }: WorkerFormProps): ReactNode {
+export function WorkerForm({
+  title,
+  worker,
+  defaults,
+  onSaved,
+  onOpenImport,
+  onOpenArchive,
+}: WorkerFormProps): ReactNode {
   const { t } = useLingui();
   const { parseNumber } = useNumberInput();
   const { getRateValues, parseBaseRate } = useRateInput();
@@ -66,7 +81,7 @@ export function WorkerForm({ title, worker, defaults, onOpenImport }: WorkerForm
         await saveNewWorkers({ workers: [{ ...details, payType, baseRate }] });
       }
       showSuccess(t`Worker saved`);
-      form.close();
+      form.close(onSaved);
     },
   });
   const { fields, values } = form;
@@ -106,6 +121,14 @@ export function WorkerForm({ title, worker, defaults, onOpenImport }: WorkerForm
         hint={t`Finds a worker quickly and tells namesakes apart.`}
         inputMode="numeric"
       />
+      {worker?.archivedAt === null && (
+        <Button
+          label={t({ message: 'Archive', context: 'verb' })}
+          icon={Archive}
+          variant="secondary"
+          onPress={() => onOpenArchive(worker.id)}
+        />
+      )}
     </Screen>
   );
 }

@@ -29,6 +29,16 @@ describe('Worker form', () => {
     expect(screen.getByLabelText('Hugo Pereira, Hourly · $12.50, $0.00')).toBeVisible();
   });
 
+  it('opens the list after the first worker is added from Home', async () => {
+    const user = await renderApp();
+    await user.press('Add worker');
+    await user.fill('Name', 'Hugo Pereira');
+
+    await user.press('Piecework only', 'Save worker');
+
+    expect(screen.getByLabelText('Active · 1')).toBeVisible();
+  });
+
   it('ignores the hidden invalid rate of a piecework-only worker', async () => {
     const user = await openNewWorker(await createTestDatabase());
 
@@ -116,6 +126,16 @@ describe('Worker form', () => {
     await user.press('Save worker');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/closed period Jan 1 – 31, 2027/);
+  });
+
+  it('archives the worker and returns to Worker detail', async () => {
+    const context = await createTestDatabase();
+    await insertWorker(context);
+    const user = await openEditWorker(context);
+
+    await user.press('Archive', 'Archive 1 worker');
+
+    expect(screen.getByText('Last working day: Jan 15, 2027')).toBeVisible();
   });
 
   it('returns to the previous screen after switching to a pasted list', async () => {

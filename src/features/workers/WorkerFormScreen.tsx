@@ -18,7 +18,9 @@ export function WorkerFormScreen({ navigation, route }: RouteProps<'WorkerForm'>
     <WorkerForm
       title={title}
       {...query.data}
+      onSaved={route.params.opensListOnSave ? () => navigation.replace('Workers') : undefined}
       onOpenImport={() => navigation.replace('WorkerImport')}
+      onOpenArchive={(workerId) => navigation.replace('WorkerArchive', { workerIds: [workerId] })}
     />
   );
 }
