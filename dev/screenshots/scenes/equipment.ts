@@ -52,6 +52,7 @@ export const scenes: Scene[] = [
     async open(app) {
       await app.failOperations(/"photoFileName"/);
       await app.press('Equipment');
+      await app.waitForText('Retry');
     },
   },
   { name: 'equipment-extreme', data: 'extreme', open: addExtremeItem },
@@ -75,6 +76,7 @@ export const scenes: Scene[] = [
       await app.fill('Name', 'Cordless drill');
       await app.fill('Code', 't-001');
       await app.press('Save item');
+      await app.waitForText(/already used/);
     },
   },
   {

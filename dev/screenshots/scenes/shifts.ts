@@ -16,6 +16,8 @@ export const scenes: Scene[] = [
   { name: 'shift-batch-80', data: 'crewOf80', open: (app) => app.press('Log day') },
   { name: 'shift-batch-extreme', data: 'extreme', open: (app) => app.press('Log day') },
   { name: 'shift-batch-worker', open: (app) => app.press('Log day', 'Bohdan Koval') },
+  { name: 'shift-batch-own-times', open: (app) => app.press('Log day', 'Hugo Pereira') },
+  { name: 'shift-batch-night', open: (app) => app.press('Log day', 'Hugo Pereira', 'Close') },
   { name: 'shift-batch-logged', open: (app) => app.press('Log day', 'Previous day') },
   {
     name: 'shift-batch-saved',
@@ -87,6 +89,7 @@ export const scenes: Scene[] = [
     async open(app) {
       await app.failOperations(/from "shift"/);
       await app.press('Shift log');
+      await app.waitForText('Retry');
     },
   },
   { name: 'shift-form', isMain: true, open: openShiftForm },
@@ -111,6 +114,7 @@ export const scenes: Scene[] = [
       await app.pickDate('Date', '2027-01-14');
       await app.pickTime('Start', '11:00');
       await app.press('Save shift');
+      await app.waitForText(/^Overlaps/);
     },
   },
   {
@@ -119,6 +123,7 @@ export const scenes: Scene[] = [
       await openShiftForm(app);
       await app.failOperations(/insert into/);
       await app.press('Save shift');
+      await app.waitForText('Retry');
     },
   },
   {

@@ -70,6 +70,7 @@ export const scenes: Scene[] = [
       await editRate(app);
       await app.failOperations(/insert into/);
       await app.press('Today', 'Save worker');
+      await app.waitForText('Retry');
     },
   },
   { name: 'worker-detail', isMain: true, open: (app) => app.press(...DETAIL_PATH) },
@@ -103,6 +104,7 @@ export const scenes: Scene[] = [
       await app.press('Workers');
       await app.failOperations(/from "equipment"/);
       await app.press('Bohdan Koval');
+      await app.waitForText('Retry');
     },
   },
   { name: 'worker-rate-history', open: openRateHistory },
