@@ -3,19 +3,16 @@ import { sql } from 'kysely';
 import { selectEquipment } from './listEquipment';
 import { getLocalDate } from '../../domain/clock';
 import type { CalendarDate } from '../../domain/dates';
-import type { EquipmentListItem } from '../../domain/equipment/filterEquipment';
 import { getResponsibleSince } from '../../domain/equipment/moves';
-import type { EquipmentMove } from '../../domain/records';
+import type { Equipment, EquipmentMove } from '../../domain/records';
 import { type DatabaseContext, runTransaction } from '../transaction';
 
 export type MoveListItem = EquipmentMove & {
   /** The local date of `movedAt`. */
   date: CalendarDate;
-  fromWorkerName: string | null;
-  toWorkerName: string | null;
 };
 
-export type EquipmentDetail = EquipmentListItem & {
+export type EquipmentDetail = Equipment & {
   responsibleSince: CalendarDate | null;
   /** Newest first. */
   moves: MoveListItem[];
@@ -26,14 +23,11 @@ async function listMoves(
   equipmentId: string,
 ): Promise<MoveListItem[]> {
   const moves = await database
-    .selectFrom('equipmentMove as move')
-    .leftJoin('worker as fromWorker', 'fromWorker.id', 'move.fromWorkerId')
-    .leftJoin('worker as toWorker', 'toWorker.id', 'move.toWorkerId')
-    .selectAll('move')
-    .select(['fromWorker.name as fromWorkerName', 'toWorker.name as toWorkerName'])
+    .selectFrom('equipmentMove')
+    .selectAll()
     .where('equipmentId', '=', equipmentId)
     // Insertion order, unlike movedAt, stays correct when the device clock is set back.
-    .orderBy(sql`move.rowid`, 'desc')
+    .orderBy(sql`rowid`, 'desc')
     .execute();
   return moves.map((move) => ({ ...move, date: getLocalDate(clock, move.movedAt) }));
 }

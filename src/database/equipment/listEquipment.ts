@@ -1,32 +1,26 @@
 import type { SelectQueryBuilder } from 'kysely';
 
-import type { EquipmentListItem } from '../../domain/equipment/filterEquipment';
+import type { Equipment } from '../../domain/records';
 import type { Database, Schema } from '../schema';
 import type { DatabaseContext } from '../transaction';
 
 export function selectEquipment(
   database: Database,
-): SelectQueryBuilder<Schema, 'equipment', EquipmentListItem> {
+): SelectQueryBuilder<Schema, 'equipment', Equipment> {
   return database
     .selectFrom('equipment')
     .select(['id', 'name', 'code', 'serial', 'photoFileName', 'createdAt'])
-    .select(['location', 'responsibleWorkerId', 'status'])
-    .select(({ selectFrom }) =>
-      selectFrom('worker')
-        .select('worker.name')
-        .whereRef('worker.id', '=', 'responsibleWorkerId')
-        .as('responsibleWorkerName'),
-    );
+    .select(['location', 'responsibleWorkerId', 'status']);
 }
 
-export function listEquipment({ database }: DatabaseContext): Promise<EquipmentListItem[]> {
+export function listEquipment({ database }: DatabaseContext): Promise<Equipment[]> {
   return selectEquipment(database).execute();
 }
 
 export function listEquipmentByIds(
   { database }: DatabaseContext,
   { equipmentIds }: { equipmentIds: readonly string[] },
-): Promise<EquipmentListItem[]> {
+): Promise<Equipment[]> {
   return selectEquipment(database).where('id', 'in', equipmentIds).orderBy('codeKey').execute();
 }
 
@@ -34,7 +28,7 @@ export function listEquipmentByIds(
 export function listWorkerEquipment(
   { database }: DatabaseContext,
   { workerIds }: { workerIds: readonly string[] },
-): Promise<EquipmentListItem[]> {
+): Promise<Equipment[]> {
   return selectEquipment(database)
     .where('responsibleWorkerId', 'in', workerIds)
     .where('status', '!=', 'written_off')

@@ -24,13 +24,13 @@ describe('moveEquipment', () => {
 
     expect(await getEquipment(context, { equipmentId })).toMatchObject({
       location: 'Warehouse',
-      responsibleWorkerName: 'Bohdan Koval',
+      responsibleWorkerId: bohdan.id,
       moves: [
         {
           fromLocation: 'Site 1',
           toLocation: 'Warehouse',
-          fromWorkerName: 'Amina Yusuf',
-          toWorkerName: 'Bohdan Koval',
+          fromWorkerId: amina.id,
+          toWorkerId: bohdan.id,
           note: 'With case',
         },
       ],

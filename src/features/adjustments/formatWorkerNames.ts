@@ -1,7 +1,5 @@
-const MAX_NAME_COUNT = 3;
+import { joinNames } from '../../i18n/joinNames';
 
-/** Lists the first few names, with an ellipsis if there are more. */
 export function formatWorkerNames(workers: readonly { label: string }[]): string {
-  const names = workers.slice(0, MAX_NAME_COUNT).map(({ label }) => label);
-  return names.join(', ') + (workers.length > MAX_NAME_COUNT ? '…' : '');
+  return joinNames(workers.map(({ label }) => label));
 }

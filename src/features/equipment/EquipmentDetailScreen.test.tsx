@@ -17,7 +17,7 @@ async function openItem(values) {
 }
 
 describe('Equipment detail', () => {
-  it('saves a photo taken in place', async () => {
+  it('saves a photo without the edit form', async () => {
     const { context, user } = await openItem();
 
     await user.press('Take a photo', 'Take a photo');
@@ -64,8 +64,31 @@ describe('Equipment detail', () => {
   });
 });
 
+describe('Equipment of a worker with a namesake', () => {
+  let user;
+
+  beforeEach(async () => {
+    const context = await createTestDatabase();
+    const worker = await insertWorker(context);
+    await insertWorker(context);
+    await saveTestEquipment(context, { responsibleWorkerId: worker.id });
+    user = await renderApp(context);
+    await user.press('Equipment', 'Rotary hammer', 'Move / hand over');
+  });
+
+  it('shows the worker number in the move form', () => {
+    expect(screen.getByLabelText(/^Rotary hammer.*Amina Yusuf #1/)).toBeVisible();
+  });
+
+  it('shows both worker numbers in the history', async () => {
+    await user.press('Responsible worker', /^Amina Yusuf.*#2/, 'Save move');
+
+    expect(screen.getByText('Amina Yusuf #1 → Amina Yusuf #2')).toBeVisible();
+  });
+});
+
 describe('Move / hand over', () => {
-  it('takes an item back from its worker and keeps the location', async () => {
+  it('clears the responsible worker and keeps the location', async () => {
     const { user } = await openItem();
 
     await user.press('Move / hand over', 'Responsible worker', 'Nobody responsible', 'Save move');
@@ -85,7 +108,7 @@ describe('Move / hand over', () => {
     expect(screen.getByLabelText(/^Status changed · Site 1, .*, Worn brushes/)).toBeVisible();
   });
 
-  it('asks for a change instead of dropping a note that has no move', async () => {
+  it('disables Save for a note without a change', async () => {
     const { user } = await openItem();
 
     await user.press('Move / hand over');
@@ -96,7 +119,7 @@ describe('Move / hand over', () => {
     expect(screen.getByText('Choose a new location, worker or status.')).toBeVisible();
   });
 
-  it('points out that a moved item is still marked lost', async () => {
+  it('warns that a moved item is still marked lost', async () => {
     const { user } = await openItem({ status: 'lost' });
 
     await user.press('Move / hand over');

@@ -112,6 +112,7 @@ export function EquipmentDetailScreen({
             move={move}
             dateText={formatHistoryDate(move.date)}
             isLatest={move === item.moves[0]}
+            getWorker={getWorker}
           />
         )}
         emptyState={

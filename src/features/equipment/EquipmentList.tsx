@@ -59,6 +59,7 @@ export function EquipmentList({
           item={item}
           onLongPress={() => toggleIds([item.id])}
           {...(selectedIds && {
+            badge: undefined,
             isChecked: selectedIds.has(item.id),
             onPress: () => toggleIds([item.id]),
           })}

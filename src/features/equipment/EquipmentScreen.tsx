@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import Drill from 'lucide-react-native/icons/drill';
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactNode, useMemo } from 'react';
+import type { ReactNode } from 'react';
 
 import { EquipmentBrowser } from './EquipmentBrowser';
 import { useItemSelection } from './useItemSelection';
@@ -9,12 +9,12 @@ import { listEquipment } from '../../database/equipment/listEquipment';
 import type { DatabaseContext } from '../../database/transaction';
 import { listWorkers } from '../../database/workers/listWorkers';
 import type { Equipment, Worker } from '../../domain/records';
-import { useFormatter } from '../../i18n/FormatterProvider';
 import type { RouteProps } from '../../routes';
 import { Screen } from '../../ui/screen/Screen';
 import { EmptyState } from '../../ui/states/EmptyState';
 import { QueryFallback } from '../shared/QueryFallback';
 import { useDatabaseQuery } from '../shared/useDatabaseQuery';
+import { useEquipmentListItems } from '../shared/useEquipmentListItems';
 import { useWorkerDirectory } from '../shared/useWorkerDirectory';
 
 async function loadEquipment(
@@ -25,29 +25,13 @@ async function loadEquipment(
 
 export function EquipmentScreen({ navigation, route }: RouteProps<'Equipment'>): ReactNode {
   const { t } = useLingui();
-  const { compareText } = useFormatter();
   const query = useDatabaseQuery(loadEquipment);
-  const { sortedWorkers, getWorker } = useWorkerDirectory(query.data?.workers);
-  const items = query.data?.items;
-  const selection = useItemSelection(items);
-
-  const sortedItems = useMemo(
-    () =>
-      items
-        ?.map((item) => ({
-          ...item,
-          responsibleWorkerName:
-            item.responsibleWorkerId && getWorker(item.responsibleWorkerId).label,
-        }))
-        .sort(
-          (first, second) =>
-            compareText(first.name, second.name) || compareText(first.code, second.code),
-        ),
-    [items, getWorker, compareText],
-  );
+  const { sortedWorkers } = useWorkerDirectory(query.data?.workers);
+  const sortedItems = useEquipmentListItems(query.data?.items, query.data?.workers);
+  const selection = useItemSelection(query.data?.items);
 
   const title = t`Equipment`;
-  if (!sortedItems) {
+  if (!query.data) {
     return <QueryFallback title={title} query={query} />;
   }
   const addAction = { label: t`Add item`, onPress: () => navigation.navigate('EquipmentForm', {}) };

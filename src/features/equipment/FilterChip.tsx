@@ -15,7 +15,7 @@ import { Sheet } from '../../ui/sheet/Sheet';
 
 const MAX_OPTIONS_WITHOUT_SEARCH = 8;
 
-export type FilterOption<Value> = Option<Value> & { itemCount: number };
+type FilterOption<Value> = Option<Value> & { itemCount: number };
 
 type FilterChipProps<Value> = {
   label: string;

@@ -7,7 +7,6 @@ import { MovedItemsCard } from './MovedItemsCard';
 import { ResponsibleWorkerField } from './ResponsibleWorkerField';
 import { useStatusOptions } from './useStatusOptions';
 import { moveEquipment, undoMoveEquipment } from '../../database/equipment/moveEquipment';
-import type { EquipmentListItem } from '../../domain/equipment/filterEquipment';
 import type { LocationUsage } from '../../domain/equipment/locations';
 import {
   applyChanges,
@@ -16,7 +15,7 @@ import {
   isChangedBy,
   isHandover,
 } from '../../domain/equipment/moves';
-import type { EquipmentStatus, Worker } from '../../domain/records';
+import type { Equipment, EquipmentStatus, Worker } from '../../domain/records';
 import { normalizeOptionalText } from '../../domain/text';
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH, parseOptionalText } from '../../domain/textRules';
 import { Banner } from '../../ui/Banner';
@@ -26,6 +25,7 @@ import { TextField } from '../../ui/form/TextField';
 import { useScreenForm } from '../../ui/form/useScreenForm';
 import { Screen } from '../../ui/screen/Screen';
 import { useDatabaseMutation } from '../shared/useDatabaseMutation';
+import { useEquipmentListItems } from '../shared/useEquipmentListItems';
 import { useFeedback } from '../shared/useFeedback';
 
 /** The field value with which each item keeps its own worker or status. */
@@ -37,7 +37,7 @@ type MoveValues = Omit<Assignment, 'status'> & {
 };
 
 export type MoveFormData = {
-  items: EquipmentListItem[];
+  items: Equipment[];
   locations: LocationUsage[];
   workers: Worker[];
 };
@@ -59,6 +59,7 @@ export function MoveForm({ title, ...data }: MoveFormData & { title: string }): 
   const undoMove = useDatabaseMutation(undoMoveEquipment);
   // Saving reloads `data`, which would rearrange the form during its closing transition.
   const [{ items, locations, workers }] = useState(data);
+  const listItems = useEquipmentListItems(items, workers);
   const common = getCommonAssignment(items);
   const { location, responsibleWorkerId = UNCHANGED, status = UNCHANGED } = common;
   const defaultValues: MoveValues = { location: '', responsibleWorkerId, status, note: '' };
@@ -100,7 +101,7 @@ export function MoveForm({ title, ...data }: MoveFormData & { title: string }): 
       isForm
       footer={<SubmitButton form={form} label={t`Save move`} isDisabled={!hasChanges} />}
     >
-      <MovedItemsCard items={items} />
+      <MovedItemsCard items={listItems} />
       <LocationField
         field={fields.location}
         locations={locations.filter((usage) => usage.location !== location)}

@@ -9,13 +9,20 @@ import { joinDetails } from '../../i18n/joinDetails';
 import { IconTile } from '../../ui/IconTile';
 import { ListRow } from '../../ui/list/ListRow';
 
-type MoveRowProps = { move: MoveListItem; dateText: string; isLatest: boolean };
+type MoveRowProps = {
+  move: MoveListItem;
+  dateText: string;
+  isLatest: boolean;
+  getWorker: (workerId: string) => { label: string };
+};
 
-export function MoveRow({ move, dateText, isLatest }: MoveRowProps): ReactNode {
+export function MoveRow({ move, dateText, isLatest, getWorker }: MoveRowProps): ReactNode {
   const { t } = useLingui();
-  const { fromLocation, toLocation, fromWorkerName, toWorkerName: workerName } = move;
+  const { fromLocation, toLocation, fromWorkerId, toWorkerId } = move;
+  const fromWorkerName = fromWorkerId && getWorker(fromWorkerId).label;
+  const workerName = toWorkerId && getWorker(toWorkerId).label;
   const isLocationChanged = !isSameLocation(fromLocation, toLocation);
-  const isWorkerChanged = move.fromWorkerId !== move.toWorkerId;
+  const isWorkerChanged = fromWorkerId !== toWorkerId;
 
   function describeLocation(): string {
     if (isLocationChanged) {

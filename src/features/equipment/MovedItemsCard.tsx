@@ -4,14 +4,13 @@ import Drill from 'lucide-react-native/icons/drill';
 import { type ReactNode, useState } from 'react';
 
 import type { EquipmentListItem } from '../../domain/equipment/filterEquipment';
+import { joinNames } from '../../i18n/joinNames';
 import { RowCard } from '../../ui/Card';
 import { IconTile } from '../../ui/IconTile';
 import { GroupedList } from '../../ui/list/GroupedList';
 import { ListRow } from '../../ui/list/ListRow';
 import { Sheet } from '../../ui/sheet/Sheet';
 import { EquipmentRow } from '../shared/EquipmentRow';
-
-const LISTED_NAME_COUNT = 3;
 
 function renderItem(item: EquipmentListItem): ReactNode {
   return <EquipmentRow item={item} onPress={undefined} />;
@@ -28,14 +27,13 @@ export function MovedItemsCard({ items }: { items: readonly EquipmentListItem[] 
   }
 
   const title = t`${plural(itemCount, { one: '# item', other: '# items' })}`;
-  const names = items.slice(0, LISTED_NAME_COUNT).map(({ name }) => name);
   return (
     <>
       <RowCard>
         <ListRow
           leading={<IconTile icon={Drill} tone="warning" />}
           title={title}
-          subtitle={names.join(', ') + (itemCount > names.length ? '…' : '')}
+          subtitle={joinNames(items.map(({ name }) => name))}
           hasChevron
           onPress={() => setIsListOpen(true)}
         />

@@ -11,6 +11,7 @@ import type { ReactNode } from 'react';
 import type { HomeData } from './loadHome';
 import type { PendingPeriods } from '../../database/payroll/pendingPeriods';
 import { joinDetails } from '../../i18n/joinDetails';
+import { joinNames } from '../../i18n/joinNames';
 import { Button } from '../../ui/Button';
 import { RowCard } from '../../ui/Card';
 import { IconTile } from '../../ui/IconTile';
@@ -90,10 +91,7 @@ export function HomeTasks({ data }: { data: HomeData }): ReactNode {
         <ListRow
           leading={<IconTile icon={MapPin} tone="warning" />}
           title={t`${plural(unknownLocationCount, { one: '# item, location unknown', other: '# items, location unknown' })}`}
-          subtitle={
-            unknownLocationNames.join(', ') +
-            (unknownLocationCount > unknownLocationNames.length ? '…' : '')
-          }
+          subtitle={joinNames(unknownLocationNames, unknownLocationCount)}
           hasChevron
           onPress={() => navigation.navigate('Equipment', { isLocationUnknown: true })}
         />

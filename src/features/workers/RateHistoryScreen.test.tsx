@@ -66,7 +66,7 @@ describe('Rate history', () => {
     expect(listRateLabels()).toContain('Hourly · $12.00, From Jan 11, 2027, Current');
   });
 
-  it("gives a deleted row's dates to the previous row", async () => {
+  it("extends the previous row over a deleted row's dates", async () => {
     const user = await openRateHistory();
 
     await user.press('Hourly · $12.00', 'Delete rate');

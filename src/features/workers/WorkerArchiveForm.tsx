@@ -7,8 +7,8 @@ import type { ReactNode } from 'react';
 import { WorkerRow } from './WorkerRow';
 import { archiveWorkers, undoArchiveWorkers } from '../../database/workers/archiveWorkers';
 import type { EquipmentListItem } from '../../domain/equipment/filterEquipment';
+import type { Equipment } from '../../domain/records';
 import type { WorkerProfile } from '../../domain/workers/workerProfile';
-import { useFormatter } from '../../i18n/FormatterProvider';
 import { Banner } from '../../ui/Banner';
 import { RowCard } from '../../ui/Card';
 import { SubmitButton } from '../../ui/form/SubmitButton';
@@ -19,10 +19,11 @@ import { DateField } from '../shared/DateField';
 import { EquipmentRow } from '../shared/EquipmentRow';
 import { useToday } from '../shared/TodayProvider';
 import { useDatabaseMutation } from '../shared/useDatabaseMutation';
+import { useEquipmentListItems } from '../shared/useEquipmentListItems';
 import { useFeedback } from '../shared/useFeedback';
 import { useWorkerDirectory } from '../shared/useWorkerDirectory';
 
-export type WorkerArchiveData = { workers: WorkerProfile[]; equipment: EquipmentListItem[] };
+export type WorkerArchiveData = { workers: WorkerProfile[]; equipment: Equipment[] };
 
 export function WorkerArchiveForm({
   title,
@@ -32,7 +33,7 @@ export function WorkerArchiveForm({
   const { t } = useLingui();
   const navigation = useNavigation();
   const today = useToday();
-  const { compareText } = useFormatter();
+  const listItems = useEquipmentListItems(equipment, workers);
   const { sortedWorkers } = useWorkerDirectory(workers);
   const { showSuccess } = useFeedback();
   const saveArchive = useDatabaseMutation(archiveWorkers);
@@ -64,7 +65,7 @@ export function WorkerArchiveForm({
     {
       key: 'equipment',
       header: { title: t`Equipment`, action: handOverAction },
-      items: [...equipment].sort((first, second) => compareText(first.name, second.name)),
+      items: listItems,
     },
     { key: 'workers', header: { title: t`Workers` }, items: onlyWorker ? [] : sortedWorkers },
   ];

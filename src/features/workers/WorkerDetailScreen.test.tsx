@@ -1,7 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import { createTestDatabase } from '../../../test/support/createTestDatabase';
-import { insertAdjustment, insertShift, insertWorker } from '../../../test/support/insertRecords';
+import {
+  insertAdjustment,
+  insertShift,
+  insertWorker,
+  insertWorkType,
+} from '../../../test/support/insertRecords';
 import { listColumn } from '../../../test/support/listColumn';
 import { renderApp } from '../../../test/support/renderApp';
 import { saveTestEquipment } from '../../../test/support/saveTestEquipment';
@@ -10,6 +15,16 @@ async function createWorkerFixture(values = {}) {
   const context = await createTestDatabase();
   const worker = await insertWorker(context, { startDate: '2026-12-01', ...values });
   return { context, workerId: worker.id };
+}
+
+/** The worker is responsible for four of five items. */
+async function createEquipmentFixture() {
+  const { context, workerId } = await createWorkerFixture();
+  for (const code of ['T-1', 'T-2', 'T-3', 'T-4']) {
+    await saveTestEquipment(context, { code, responsibleWorkerId: workerId });
+  }
+  await saveTestEquipment(context, { code: 'T-5' });
+  return context;
 }
 
 async function openWorkerDetail(context) {
@@ -81,16 +96,45 @@ describe('Worker detail', () => {
     expect(screen.getByLabelText(/^Dec 1 – 31, 2026/)).toHaveTextContent(/\$80\.00/);
   });
 
-  it('shows three of four assigned items and a link to all', async () => {
-    const { context, workerId } = await createWorkerFixture();
-    for (const code of ['T-1', 'T-2', 'T-3', 'T-4']) {
-      await saveTestEquipment(context, { code, responsibleWorkerId: workerId });
-    }
+  it.each([
+    ['Piecework', /^Worker, Amina Yusuf/],
+    ['Tally', /^Amina Yusuf/],
+    ['Advance', /^Worker, Amina Yusuf/],
+    ['Payslip', 'Share text'],
+  ])('opens %s for the worker', async (tileLabel, expectedLabel) => {
+    const { context } = await createWorkerFixture();
+    await insertWorker(context, { name: 'Hugo Pereira' });
+    await insertWorkType(context);
+    const user = await openWorkerDetail(context);
 
-    await openWorkerDetail(context);
+    await user.press(tileLabel);
+
+    expect(screen.getByLabelText(expectedLabel)).toBeVisible();
+    expect(screen.queryByText('Hugo Pereira')).toBeNull();
+  });
+
+  it('opens an earlier payslip from the list', async () => {
+    const { context, workerId } = await createWorkerFixture();
+    await insertShift(context, { workerId, date: '2026-12-10' });
+    const user = await openWorkerDetail(context);
+
+    await user.press('All payslips', /^Dec 1/);
+
+    expect(screen.getByText('8.00 h × $10.00')).toBeVisible();
+  });
+
+  it('shows three of four assigned items', async () => {
+    await openWorkerDetail(await createEquipmentFixture());
 
     expect(screen.getAllByText('Rotary hammer')).toHaveLength(3);
-    expect(screen.getByLabelText('Show all')).toBeVisible();
+  });
+
+  it('filters the equipment list by the worker on Show all', async () => {
+    const user = await openWorkerDetail(await createEquipmentFixture());
+
+    await user.press('Show all');
+
+    expect(screen.getAllByText('Rotary hammer')).toHaveLength(4);
   });
 
   it('returns to Workers after deleting a worker without records', async () => {
@@ -129,7 +173,7 @@ describe('Worker detail', () => {
     expect(await listColumn(context, 'worker', 'name')).toEqual(['Former worker 1']);
   });
 
-  it('keeps the name when anonymization is cancelled', async () => {
+  it('keeps the name when anonymization is canceled', async () => {
     const { context, user } = await openAnonymizationDialog();
 
     await user.press('Cancel');

@@ -47,7 +47,7 @@ export function WorkerDetailScreen({ route }: RouteProps<'WorkerDetail'>): React
             {!!worker.phoneNote && (
               <Banner tone="neutral" icon={Phone} message={worker.phoneNote} />
             )}
-            <WorkerEquipment workerId={worker.id} items={equipment} />
+            <WorkerEquipment worker={worker} items={equipment} />
           </>
         }
       />

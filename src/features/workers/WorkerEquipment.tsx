@@ -3,27 +3,27 @@ import { useLingui } from '@lingui/react/macro';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import type { EquipmentListItem } from '../../domain/equipment/filterEquipment';
-import { useFormatter } from '../../i18n/FormatterProvider';
+import type { Equipment, Worker } from '../../domain/records';
 import { RowCard } from '../../ui/Card';
 import { Section } from '../../ui/list/SectionHeader';
 import { EquipmentRow } from '../shared/EquipmentRow';
+import { useEquipmentListItems } from '../shared/useEquipmentListItems';
 
 const MAX_INLINE_ITEMS = 3;
 
-type WorkerEquipmentProps = { workerId: string; items: readonly EquipmentListItem[] };
+type WorkerEquipmentProps = { worker: Worker; items: readonly Equipment[] };
 
-export function WorkerEquipment({ workerId, items }: WorkerEquipmentProps): ReactNode {
+export function WorkerEquipment({ worker, items }: WorkerEquipmentProps): ReactNode {
   const { t } = useLingui();
   const navigation = useNavigation();
-  const { compareText } = useFormatter();
+  const listItems = useEquipmentListItems(items, [worker]);
   const itemCount = items.length;
   if (itemCount === 0) {
     return null;
   }
   const showAllAction = {
     label: t`Show all`,
-    onPress: () => navigation.navigate('Equipment', { workerId }),
+    onPress: () => navigation.navigate('Equipment', { workerId: worker.id }),
   };
   return (
     <Section
@@ -32,12 +32,9 @@ export function WorkerEquipment({ workerId, items }: WorkerEquipmentProps): Reac
       action={itemCount > MAX_INLINE_ITEMS ? showAllAction : undefined}
     >
       <RowCard>
-        {[...items]
-          .sort((first, second) => compareText(first.name, second.name))
-          .slice(0, MAX_INLINE_ITEMS)
-          .map((item) => (
-            <EquipmentRow key={item.id} item={item} detail={null} />
-          ))}
+        {listItems.slice(0, MAX_INLINE_ITEMS).map((item) => (
+          <EquipmentRow key={item.id} item={item} detail={null} />
+        ))}
       </RowCard>
     </Section>
   );

@@ -3,9 +3,8 @@ import { listWorkerEquipment } from '../../database/equipment/listEquipment';
 import { getPayslip } from '../../database/payroll/getPayslip';
 import type { DatabaseContext } from '../../database/transaction';
 import { getWorker, type WorkerDetail } from '../../database/workers/getWorker';
-import type { EquipmentListItem } from '../../domain/equipment/filterEquipment';
 import type { PayrollLine } from '../../domain/pay/payroll';
-import type { Period } from '../../domain/records';
+import type { Equipment, Period } from '../../domain/records';
 
 type WorkerPeriod = {
   /** Null once the worker has been deleted. */
@@ -13,7 +12,7 @@ type WorkerPeriod = {
   /** Null when the worker has no payslip in the period. */
   line: PayrollLine | null;
   entries: WorkerEntry[];
-  equipment: EquipmentListItem[];
+  equipment: Equipment[];
 };
 
 export async function loadWorkerPeriod(
