@@ -43,6 +43,8 @@ export const ABSENCE_MARKS: Record<AbsenceKind, MessageDescriptor> = {
   leave: msg({ message: 'L', context: 'time sheet mark: leave' }),
 };
 
+export const PIECEWORK_MARK = msg({ message: 'P', context: 'time sheet mark: piecework' });
+
 export const EQUIPMENT_STATUS_LABELS: Record<EquipmentStatus, MessageDescriptor> = {
   in_use: msg`In use`,
   in_store: msg`In store`,

@@ -41,7 +41,7 @@ async function readPayrollRecords(
   const adjustments = await database.selectFrom('adjustment').selectAll().where(filter).execute();
   const absences = await database.selectFrom('absence').selectAll().where(filter).execute();
   const rates = await listRatesInRange(context, range);
-  const timeSheet = buildTimeSheet(range, workers, { rates, shifts, absences });
+  const timeSheet = buildTimeSheet(range, workers, { rates, shifts, absences, pieceEntries });
   return { range, payrolls, workers, timeSheet, shifts, pieceEntries, adjustments, absences };
 }
 

@@ -3,8 +3,10 @@ import { createTestDatabase } from '../../../test/support/createTestDatabase';
 import {
   insertAbsence,
   insertAdjustment,
+  insertPieceEntry,
   insertShift,
   insertWorker,
+  insertWorkType,
 } from '../../../test/support/insertRecords';
 
 describe('getTimeSheet', () => {
@@ -27,6 +29,7 @@ describe('getTimeSheet', () => {
       isEmployed: true,
       workedMinutes: 600,
       hasOvertime: true,
+      hasOnlyPiecework: false,
       shifts: [expect.objectContaining(first), expect.objectContaining(second)],
       absence: null,
     });
@@ -38,6 +41,21 @@ describe('getTimeSheet', () => {
     const { rows } = await getTimeSheet(context, periodId);
 
     expect(rows[0].cells[14].absence).toEqual({ groupId, kind: 'sick', dayTenths: 10 });
+  });
+
+  it('marks a date with piecework unless it has a shift or an absence', async () => {
+    const { id: workTypeId } = await insertWorkType(context);
+    for (const date of ['2027-01-12', '2027-01-13', '2027-01-14']) {
+      await insertPieceEntry(context, { workerId, workTypeId, date });
+    }
+    const { periodId } = await insertShift(context, { workerId, date: '2027-01-12' });
+    await insertAbsence(context, { workerId, date: '2027-01-13', dayTenths: 5 });
+
+    const { rows } = await getTimeSheet(context, periodId);
+
+    expect(rows[0].cells.filter((cell) => cell.hasOnlyPiecework)).toMatchObject([
+      { date: '2027-01-14' },
+    ]);
   });
 
   it('marks the dates before employment', async () => {

@@ -35,7 +35,13 @@ async function readTimeSheet(context: DatabaseContext, periodId: string): Promis
     .selectAll()
     .where('periodId', '=', periodId)
     .execute();
-  return buildTimeSheet(period, workers, { rates, shifts, absences });
+  const pieceEntries = await context.database
+    .selectFrom('pieceEntry')
+    .select(['workerId', 'date'])
+    .distinct()
+    .where('periodId', '=', periodId)
+    .execute();
+  return buildTimeSheet(period, workers, { rates, shifts, absences, pieceEntries });
 }
 
 /** Has a row for each worker who is employed in the period or has an entry in it. */

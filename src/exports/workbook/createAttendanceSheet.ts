@@ -8,7 +8,7 @@ import type { TimeSheetCell, TimeSheetRow } from '../../domain/entries/buildTime
 import { sumBy } from '../../domain/money';
 import type { PayrollRecords } from '../../domain/pay/payrollRecords';
 import type { Formatter } from '../../i18n/createFormatter';
-import { ABSENCE_MARKS } from '../../i18n/labels';
+import { ABSENCE_MARKS, PIECEWORK_MARK } from '../../i18n/labels';
 
 function createDayCell(
   cell: TimeSheetCell | undefined,
@@ -21,6 +21,9 @@ function createDayCell(
       value: dayTenths < 10 ? `${mark} ${formatDecimal(dayTenths, 1)}` : mark,
       align: 'right',
     };
+  }
+  if (cell?.hasOnlyPiecework) {
+    return { value: i18n._(PIECEWORK_MARK), align: 'right' };
   }
   return cell?.workedMinutes ? createNumberCell(cell.workedMinutes, SCALES.hours) : null;
 }

@@ -2,7 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { describeCell, formatAbsenceMark, formatShortHours } from './cellText';
+import { describeCell, formatMark, formatShortHours } from './cellText';
 import type { TimeSheetCell } from '../../domain/entries/buildTimeSheet';
 import { useFormatter } from '../../i18n/FormatterProvider';
 import { Icon } from '../../ui/Icon';
@@ -30,9 +30,7 @@ function EntryMark({ cell }: { cell: TimeSheetCell }): ReactNode {
   return (
     <View style={[styles.mark, { backgroundColor: colors[container] }]}>
       <Text variant="label" color={foreground} isTabular>
-        {absence
-          ? formatAbsenceMark(absence, formatter)
-          : formatShortHours(workedMinutes, formatter)}
+        {formatMark(cell, formatter) ?? formatShortHours(workedMinutes, formatter)}
       </Text>
       {hasOvertime && (
         <View style={styles.overtimeIcon}>
@@ -46,11 +44,12 @@ function EntryMark({ cell }: { cell: TimeSheetCell }): ReactNode {
 export function DayCell({ cell, workerLabel, isWorkerArchived, onPress }: DayCellProps): ReactNode {
   const styles = useStyles();
   const formatter = useFormatter();
-  const hasEntry = cell.absence !== null || cell.shifts.length > 0;
+  const hasEditableEntry = cell.absence !== null || cell.shifts.length > 0;
+  const hasEntry = hasEditableEntry || cell.hasOnlyPiecework;
   return (
     <Touchable
       label={describeCell(cell, workerLabel, formatter)}
-      disabled={isWorkerArchived && !hasEntry}
+      disabled={isWorkerArchived && !hasEditableEntry}
       onPress={onPress}
       style={styles.cell}
     >

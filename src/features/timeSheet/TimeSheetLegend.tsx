@@ -4,22 +4,23 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { ABSENCE_KINDS } from '../../domain/records';
-import { ABSENCE_KIND_LABELS, ABSENCE_MARKS } from '../../i18n/labels';
+import { ABSENCE_KIND_LABELS, ABSENCE_MARKS, PIECEWORK_MARK } from '../../i18n/labels';
 import { Badge } from '../../ui/Badge';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { createThemedStyles, RADII, SPACING } from '../../ui/theme';
 import { ENTRY_ICONS } from '../shared/entryIcons';
 
-export function TimeSheetLegend(): ReactNode {
+export function TimeSheetLegend({ isPinned }: { isPinned?: boolean }): ReactNode {
   const { t } = useLingui();
   const styles = useStyles();
   return (
-    <View style={styles.legend}>
+    <View style={[styles.legend, !isPinned && styles.belowRows]}>
       <View style={styles.overtime}>
         <Icon icon={Plus} color="onPrimary" size={12} />
         <Text variant="badge" color="onPrimary">{t`Overtime`}</Text>
       </View>
+      <Badge label={`${t(PIECEWORK_MARK)} ${t`Piecework`}`} tone="primary" />
       {ABSENCE_KINDS.map((kind) => (
         <Badge
           key={kind}
@@ -37,8 +38,8 @@ const useStyles = createThemedStyles((colors) => ({
     flexWrap: 'wrap',
     justifyContent: 'center',
     gap: SPACING.sm,
-    paddingTop: SPACING.md,
   },
+  belowRows: { paddingTop: SPACING.md },
   overtime: {
     flexDirection: 'row',
     alignItems: 'center',

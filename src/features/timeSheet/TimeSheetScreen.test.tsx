@@ -1,12 +1,20 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
 import { createTestDatabase } from '../../../test/support/createTestDatabase';
-import { insertAbsence, insertShift, insertWorker } from '../../../test/support/insertRecords';
+import {
+  insertAbsence,
+  insertPieceEntry,
+  insertShift,
+  insertWorker,
+  insertWorkType,
+} from '../../../test/support/insertRecords';
 import { createSalaryFixture } from '../../../test/support/payrollFixtures';
 import { renderApp } from '../../../test/support/renderApp';
 
-beforeAll(() => Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } }));
+const WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
+
+beforeEach(() => Dimensions.set({ window: WINDOW }));
 
 async function openTimeSheet(context) {
   const user = await renderApp(context);
@@ -79,6 +87,32 @@ describe('Time sheet', () => {
     expect(
       screen.getByLabelText('Amina Yusuf was absent on Friday, Jan 15: Sick, 0.5 days'),
     ).toHaveTextContent('S½');
+  });
+
+  it('marks a date with only piecework', async () => {
+    const { context, workerId } = await createSalaryFixture();
+    const { id: workTypeId } = await insertWorkType(context);
+    await insertPieceEntry(context, { workerId, workTypeId });
+
+    await openTimeSheet(context);
+
+    expect(screen.getByLabelText('Amina Yusuf did piecework on Friday, Jan 15')).toHaveTextContent(
+      'P',
+    );
+  });
+
+  it('pins the legend outside the scrolling rows', async () => {
+    await openTimeSheet(await createDatabaseWithWorkers(1));
+
+    expect(screen.getByTestId('table-rows')).not.toContainElement(screen.getByText('P Piecework'));
+  });
+
+  it('scrolls the legend with the rows at twice the text size', async () => {
+    Dimensions.set({ window: { ...WINDOW, fontScale: 2 } });
+
+    await openTimeSheet(await createDatabaseWithWorkers(1));
+
+    expect(within(screen.getByTestId('table-rows')).getByText('P Piecework')).toBeVisible();
   });
 
   it('opens the absence of a cell for editing', async () => {

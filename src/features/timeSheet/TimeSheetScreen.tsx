@@ -1,6 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
+import { TimeSheetLegend } from './TimeSheetLegend';
 import { TimeSheetTable } from './TimeSheetTable';
 import { getTimeSheet } from '../../database/timeSheet/getTimeSheet';
 import type { DatabaseContext } from '../../database/transaction';
@@ -13,12 +15,16 @@ import { QueryFallback } from '../shared/QueryFallback';
 import { useExportMenu } from '../shared/useExportMenu';
 import { usePeriodQuery } from '../shared/usePeriodQuery';
 
+// In a shorter window, or with larger text, a pinned legend would leave too few rows in view.
+const MIN_HEIGHT_FOR_PINNED_LEGEND = 640;
+
 function loadTimeSheet(context: DatabaseContext, period: Period): Promise<TimeSheet> {
   return getTimeSheet(context, period.id);
 }
 
 export function TimeSheetScreen(): ReactNode {
   const { t } = useLingui();
+  const { height, fontScale } = useWindowDimensions();
   const query = usePeriodQuery(loadTimeSheet);
   const exportMenu = useExportMenu(query.data?.position.period ?? null);
   const title = t`Time sheet`;
@@ -28,15 +34,22 @@ export function TimeSheetScreen(): ReactNode {
 
   const { position, dates, rows } = query.data;
   const hasRows = rows.length > 0;
+  const isLegendPinned = height / fontScale >= MIN_HEIGHT_FOR_PINNED_LEGEND;
   return (
     <Screen
       title={title}
       layout={hasRows ? 'fixed' : 'scroll'}
       headerAction={hasRows ? exportMenu.openAction : undefined}
+      footer={hasRows && isLegendPinned && <TimeSheetLegend isPinned />}
     >
       <PeriodStepper position={position} onSelectDate={query.selectDate} />
       {hasRows ? (
-        <TimeSheetTable key={position.period.id} dates={dates} rows={rows} />
+        <TimeSheetTable
+          key={position.period.id}
+          dates={dates}
+          rows={rows}
+          footer={!isLegendPinned && <TimeSheetLegend />}
+        />
       ) : (
         <NoWorkersState title={t`No workers in this period`} />
       )}

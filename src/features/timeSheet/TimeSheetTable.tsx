@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useMemo, useState } from 'react';
 
 import { createTimeSheetColumns, type WorkerRow } from './createTimeSheetColumns';
-import { TimeSheetLegend } from './TimeSheetLegend';
 import type { TimeSheet, TimeSheetCell } from '../../domain/entries/buildTimeSheet';
 import { useFormatter } from '../../i18n/FormatterProvider';
 import { joinDetails } from '../../i18n/joinDetails';
@@ -11,7 +10,11 @@ import { type ShiftChoice, ShiftChoiceSheet } from '../shared/ShiftChoiceSheet';
 import { useToday } from '../shared/TodayProvider';
 import { useWorkerDirectory } from '../shared/useWorkerDirectory';
 
-export function TimeSheetTable({ dates, rows }: TimeSheet): ReactNode {
+export function TimeSheetTable({
+  dates,
+  rows,
+  footer,
+}: TimeSheet & { footer: ReactNode }): ReactNode {
   const formatter = useFormatter();
   const navigation = useNavigation();
   const today = useToday();
@@ -57,7 +60,7 @@ export function TimeSheetTable({ dates, rows }: TimeSheet): ReactNode {
         columns={columns}
         getKey={(row) => row.id}
         initialColumnId={today}
-        footer={<TimeSheetLegend />}
+        footer={footer}
       />
       {shiftChoice && <ShiftChoiceSheet {...shiftChoice} onClose={() => setShiftChoice(null)} />}
     </>

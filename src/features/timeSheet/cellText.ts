@@ -4,7 +4,7 @@ import { MINUTES_PER_HOUR } from '../../domain/dates';
 import type { TimeSheetCell } from '../../domain/entries/buildTimeSheet';
 import { multiplyAndRound } from '../../domain/money';
 import type { Formatter } from '../../i18n/createFormatter';
-import { ABSENCE_KIND_LABELS, ABSENCE_MARKS } from '../../i18n/labels';
+import { ABSENCE_KIND_LABELS, ABSENCE_MARKS, PIECEWORK_MARK } from '../../i18n/labels';
 
 const HALF_DAY_TENTHS = 5;
 
@@ -13,11 +13,15 @@ export function formatShortHours(minutes: number, { formatDecimal }: Formatter):
   return formatDecimal(multiplyAndRound([minutes, 100], MINUTES_PER_HOUR), 2);
 }
 
-export function formatAbsenceMark(
-  { kind, dayTenths }: NonNullable<TimeSheetCell['absence']>,
+/** Returns the letter that a cell shows instead of hours, if any. */
+export function formatMark(
+  { absence, hasOnlyPiecework }: TimeSheetCell,
   { i18n }: Formatter,
-): string {
-  return i18n._(ABSENCE_MARKS[kind]) + (dayTenths === HALF_DAY_TENTHS ? '½' : '');
+): string | null {
+  if (absence) {
+    return i18n._(ABSENCE_MARKS[absence.kind]) + (absence.dayTenths === HALF_DAY_TENTHS ? '½' : '');
+  }
+  return hasOnlyPiecework ? i18n._(PIECEWORK_MARK) : null;
 }
 
 /** Returns the sentence that a screen reader speaks for `cell` of the worker called `name`. */
@@ -34,6 +38,9 @@ export function describeCell(cell: TimeSheetCell, name: string, formatter: Forma
     return cell.hasOvertime
       ? i18n._(msg`${name} worked ${hours} on ${date}, with overtime`)
       : i18n._(msg`${name} worked ${hours} on ${date}`);
+  }
+  if (cell.hasOnlyPiecework) {
+    return i18n._(msg`${name} did piecework on ${date}`);
   }
   return cell.isEmployed
     ? i18n._(msg`${name} has no shift on ${date}`)

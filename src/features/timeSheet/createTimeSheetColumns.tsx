@@ -1,6 +1,6 @@
 import { msg } from '@lingui/core/macro';
 
-import { formatAbsenceMark, formatShortHours } from './cellText';
+import { formatMark, formatShortHours } from './cellText';
 import { DayCell } from './DayCell';
 import { DayHeader } from './DayHeader';
 import type { CalendarDate } from '../../domain/dates';
@@ -39,9 +39,7 @@ function createDayColumns({
   onPressCell,
 }: ColumnOptions): TableColumn<WorkerRow>[] {
   const cells = rows.flatMap((row) => row.cells);
-  const marks = cells.flatMap(({ absence }) =>
-    absence ? formatAbsenceMark(absence, formatter) : [],
-  );
+  const marks = cells.flatMap((cell) => formatMark(cell, formatter) ?? []);
   const weekdays = dates.map((date) => formatter.formatDate(date, 'weekday'));
   const textWidth = Math.max(
     estimateHoursWidth(cells, formatter),
