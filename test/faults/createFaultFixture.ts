@@ -1,5 +1,5 @@
 import { addPayment } from '../../src/database/payments/addPayment';
-import { carryDebt } from '../../src/database/payments/carryDebt';
+import { carryDebts } from '../../src/database/payments/carryDebts';
 import { createIdGenerator } from '../support/createIdGenerator';
 import { createTestDevice } from '../support/createTestDevice';
 import {
@@ -25,7 +25,7 @@ async function closeDecember(context, workerIds) {
     });
   }
   const { id: periodId } = await closePeriodOn(context, '2026-12-30');
-  await carryDebt(context, { periodId, workerId: workerIds[0] });
+  await carryDebts(context, { periodId, workerIds: [workerIds[0]] });
   return periodId;
 }
 

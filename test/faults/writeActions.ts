@@ -7,7 +7,7 @@ import {
 import { revertEntryChanges } from '../../src/database/entries/revertEntryChanges';
 import { moveEquipment } from '../../src/database/equipment/moveEquipment';
 import { addPayment } from '../../src/database/payments/addPayment';
-import { carryDebt } from '../../src/database/payments/carryDebt';
+import { carryDebts } from '../../src/database/payments/carryDebts';
 import { deletePayments } from '../../src/database/payments/deletePayments';
 import { payWorkersInFull } from '../../src/database/payments/payWorkersInFull';
 import { closePeriod } from '../../src/database/payroll/closePeriod';
@@ -102,7 +102,7 @@ export const WRITE_ACTIONS = {
   Close: (context, { periodId }) => closePeriod(context, periodId),
   Reopen: (context, { closedPeriodId }) => reopenPeriod(context, closedPeriodId),
   'carrying a debt': (context, { closedPeriodId: periodId, laterWorkerId: workerId }) =>
-    carryDebt(context, { periodId, workerId }),
+    carryDebts(context, { periodId, workerIds: [workerId] }),
   'changing the period length': (context) =>
     changePeriodSchedule(context, {
       periodType: 'weekly',

@@ -1,5 +1,5 @@
 import { addPayment } from '../../src/database/payments/addPayment';
-import { carryDebt } from '../../src/database/payments/carryDebt';
+import { carryDebts } from '../../src/database/payments/carryDebts';
 import { deleteCarriedDebts } from '../../src/database/payments/deleteCarriedDebts';
 import { deletePayments } from '../../src/database/payments/deletePayments';
 import { payWorkersInFull } from '../../src/database/payments/payWorkersInFull';
@@ -83,14 +83,14 @@ export const PERIOD_ACTIONS = {
     run: (context, _, { id }) => deletePayments(context, [id]),
     undo: restorePayments,
   },
-  carryDebt: {
+  carryDebts: {
     weight: 3,
     listTargets: (state) =>
       listStartedLines(state).filter(
         ({ period, owedAmount }) => period.status === 'closed' && owedAmount > 0,
       ),
     run: (context, _, { period, workerId }) =>
-      carryDebt(context, { periodId: period.id, workerId }),
+      carryDebts(context, { periodId: period.id, workerIds: [workerId] }),
     undo: (context, { sourcePeriodId, workerId }) =>
       deleteCarriedDebts(context, { periodId: sourcePeriodId, workerIds: [workerId] }),
   },

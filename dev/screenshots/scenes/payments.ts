@@ -17,6 +17,17 @@ function createPaymentSteps(amountText: string, ...labels: string[]): Scene['ope
   };
 }
 
+/** Returns a scene's steps: overpay two workers, then press `labels`. */
+function createDebtSteps(...labels: string[]): Scene['open'] {
+  return async (app) => {
+    await createPaymentSteps('1800', 'Bohdan Koval', 'Pay a part')(app);
+    await app.fill('Amount', '5000');
+    await app.press('Save payment');
+    await app.waitForText('Carry over all debts');
+    await app.press(...labels);
+  };
+}
+
 export const scenes: Scene[] = [
   { name: 'payments-closed', isMain: true, open: (app) => app.press(UNPAID_TASK) },
   { name: 'payments-open', data: 'crewOf80', open: (app) => app.press(...OPEN_PERIOD_PAYMENTS) },
@@ -28,6 +39,13 @@ export const scenes: Scene[] = [
       await createPaymentSteps('1800')(app);
       await app.waitForText('Overpaid, owes');
     },
+  },
+  { name: 'payments-debts', open: createDebtSteps() },
+  { name: 'payments-debts-carried', open: createDebtSteps('Carry over all debts') },
+  { name: 'journal-owed', open: createDebtSteps('Back', 'Payroll journal') },
+  {
+    name: 'payments-undo-carry-over',
+    open: createPaymentSteps('1800', 'Carry over to next period', 'Undo carry-over'),
   },
   {
     name: 'payments-all-paid',

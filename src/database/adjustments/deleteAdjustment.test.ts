@@ -4,7 +4,7 @@ import { createTestDatabase } from '../../../test/support/createTestDatabase';
 import { insertAdjustment, insertWorker } from '../../../test/support/insertRecords';
 import { createClosedSalaryFixture } from '../../../test/support/payrollFixtures';
 import { addPayment } from '../payments/addPayment';
-import { carryDebt } from '../payments/carryDebt';
+import { carryDebts } from '../payments/carryDebts';
 import { deletePayments } from '../payments/deletePayments';
 import { closePeriod } from '../payroll/closePeriod';
 
@@ -57,7 +57,10 @@ describe('a deleted carried overpayment', () => {
     context = fixture.context;
     await addPayment(context, { ...fixture.key, id: 'first', amount: 170_000 });
     await addPayment(context, { ...fixture.key, id: 'second', amount: 1000 });
-    debt = await deleteAdjustment(context, (await carryDebt(context, fixture.key)).id);
+    debt = await deleteAdjustment(
+      context,
+      (await carryDebts(context, { periodId: fixture.periodId })).advances[0].id,
+    );
   });
 
   it('is not restored after the overpayment was deleted', async () => {

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { addPayment } from './addPayment';
-import { carryDebt } from './carryDebt';
+import { carryDebts } from './carryDebts';
 import { deleteCarriedDebts } from './deleteCarriedDebts';
 import { deletePayments } from './deletePayments';
 import { payWorkersInFull } from './payWorkersInFull';
@@ -17,7 +17,7 @@ import { listJournalPeriods } from '../payroll/listJournalPeriods';
 import { reopenPeriod } from '../payroll/reopenPeriod';
 
 const ACTIONS = {
-  carryDebt,
+  carryDebts,
   close: (context, { periodId }) => closePeriod(context, periodId),
   reopen: (context, { periodId }) => reopenPeriod(context, periodId),
   deleteCarriedDebts,

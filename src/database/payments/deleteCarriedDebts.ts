@@ -5,7 +5,7 @@ import type { PayrollFilter } from '../payroll/getPeriodPayroll';
 import { createScopeFilter } from '../payroll/payScope';
 import { type DatabaseContext, runTransaction } from '../transaction';
 
-/** Reverts `carryDebt`, so that the lines of `periodId` owe again. Returns the deleted advances. */
+/** Makes the lines of `periodId` owe their whole debt again. Returns the deleted advances. */
 export function deleteCarriedDebts(
   context: DatabaseContext,
   { periodId, workerIds }: PayrollFilter,

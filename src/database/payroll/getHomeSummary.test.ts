@@ -15,7 +15,7 @@ import {
   createSalaryFixture,
   resolvePeriodId,
 } from '../../../test/support/payrollFixtures';
-import { carryDebt } from '../payments/carryDebt';
+import { carryDebts } from '../payments/carryDebts';
 import { payWorkersInFull } from '../payments/payWorkersInFull';
 
 describe('getHomeSummary', () => {
@@ -52,8 +52,8 @@ describe('getHomeSummary', () => {
   });
 
   it('does not count a carried debt as a cash advance', async () => {
-    const { context, key } = await createDebtFixture();
-    await carryDebt(context, key);
+    const { context, periodId } = await createDebtFixture();
+    await carryDebts(context, { periodId });
     context.clock.setTime('2027-02-02T12:00:00Z');
 
     expect(await getHomeSummary(context)).toMatchObject({ cashAdvanceAmount: 0, net: 159_000 });

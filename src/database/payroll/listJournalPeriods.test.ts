@@ -1,4 +1,6 @@
+import { closePeriod } from './closePeriod';
 import { listJournalPeriods, selectChartPeriods } from './listJournalPeriods';
+import { insertAdjustment, insertWorker } from '../../../test/support/insertRecords';
 import {
   createClosedSalaryFixture,
   createDebtFixture,
@@ -6,6 +8,7 @@ import {
   resolvePeriodId,
 } from '../../../test/support/payrollFixtures';
 import { addPayment } from '../payments/addPayment';
+import { carryDebts } from '../payments/carryDebts';
 
 describe('listJournalPeriods', () => {
   it('lists open and closed periods, newest first', async () => {
@@ -35,6 +38,24 @@ describe('listJournalPeriods', () => {
     await addPayment(context, { ...key, id: 'payment', amount });
 
     expect((await listJournalPeriods(context)).items[0].unpaidWorkerCount).toBe(expectedCount);
+  });
+
+  it("does not offset a debt by another worker's unpaid net", async () => {
+    const { context, periodId, key } = await createSalaryFixture();
+    const { id: workerId } = await insertWorker(context, { name: 'Emeka Obi' });
+    await insertAdjustment(context, { workerId, kind: 'advance', amount: 20_000 });
+    await closePeriod(context, periodId);
+    await addPayment(context, { ...key, id: 'payment', amount: 1000 });
+
+    expect((await listJournalPeriods(context)).items[0].owedAmount).toBe(20_000);
+  });
+
+  it('counts an overpayment as owed, but not a carried debt', async () => {
+    const { context, periodId, key } = await createDebtFixture();
+    await carryDebts(context, { periodId });
+    await addPayment(context, { ...key, id: 'payment', amount: 1000 });
+
+    expect((await listJournalPeriods(context)).items[1].owedAmount).toBe(1000);
   });
 
   it('ends a page after six open periods and continues from the cursor', async () => {

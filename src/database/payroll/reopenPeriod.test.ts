@@ -7,7 +7,7 @@ import {
   createSalaryFixture,
   getPayrollLine,
 } from '../../../test/support/payrollFixtures';
-import { carryDebt } from '../payments/carryDebt';
+import { carryDebts } from '../payments/carryDebts';
 import { payWorkersInFull } from '../payments/payWorkersInFull';
 
 describe('reopenPeriod', () => {
@@ -42,7 +42,7 @@ describe('reopenPeriod', () => {
 
   it('removes and returns the carried advances', async () => {
     const { context, periodId, workerId, key } = await createDebtFixture();
-    await carryDebt(context, key);
+    await carryDebts(context, { periodId });
 
     const { removedAdvances } = await reopenPeriod(context, periodId);
 
@@ -52,7 +52,7 @@ describe('reopenPeriod', () => {
 
   it("is rejected while a carried advance's own period is closed", async () => {
     const { context, periodId, key } = await createDebtFixture();
-    await closePeriod(context, (await carryDebt(context, key)).periodId);
+    await closePeriod(context, (await carryDebts(context, { periodId })).advances[0].periodId);
 
     await expect(reopenPeriod(context, periodId)).rejects.toMatchObject({
       issue: { code: 'carriedDebtLocked', startDate: '2027-02-01' },

@@ -1,3 +1,4 @@
+import { getOwedAmounts } from './getOwedAmounts';
 import { listPeriodPayrolls } from './listPeriodPayrolls';
 import { createScopeFilter, filterScopeByStatus } from './payScope';
 import { indexById } from '../../domain/collections';
@@ -11,6 +12,8 @@ export type PeriodSummary = Period & {
   earnedAmount: Money;
   workerCount: number;
   unpaidWorkerCount: number;
+  /** Debt that has not been carried over; 0 while the period is open. */
+  owedAmount: Money;
 };
 
 const EMPTY_SUMS = { net: 0, advance: 0, workerCount: 0, unpaidWorkerCount: 0 };
@@ -20,6 +23,8 @@ export async function summarizePeriods(
   context: DatabaseContext,
   periods: readonly Period[],
 ): Promise<PeriodSummary[]> {
+  const closedScope = filterScopeByStatus({ periods }, 'closed');
+  const owedAmounts = await getOwedAmounts(context, closedScope);
   const closedSums = await context.database
     .selectFrom('payLine')
     .select(({ fn }) => [
@@ -29,7 +34,7 @@ export async function summarizePeriods(
       fn.countAll<number>().as('workerCount'),
       fn.sum<number>('isUnpaid').as('unpaidWorkerCount'),
     ])
-    .where(createScopeFilter(filterScopeByStatus({ periods }, 'closed')))
+    .where(createScopeFilter(closedScope))
     .groupBy('periodId')
     .execute();
   const openPayrolls = await listPeriodPayrolls(context, filterScopeByStatus({ periods }, 'open'));
@@ -45,6 +50,13 @@ export async function summarizePeriods(
   return periods.map((period) => {
     const sums = sumsById.get(period.id) ?? EMPTY_SUMS;
     const { net, workerCount, unpaidWorkerCount } = sums;
-    return { ...period, net, earnedAmount: getEarnedAmount(sums), workerCount, unpaidWorkerCount };
+    return {
+      ...period,
+      net,
+      earnedAmount: getEarnedAmount(sums),
+      workerCount,
+      unpaidWorkerCount,
+      owedAmount: owedAmounts.get(period.id) ?? 0,
+    };
   });
 }

@@ -1,11 +1,17 @@
 import { createPayrollWorkbook } from './createPayrollWorkbook';
 import { createTestDatabase } from '../../../test/support/createTestDatabase';
 import { createTestFormatter } from '../../../test/support/createTestFormatter';
-import { insertAbsence, insertAdjustment, insertShift } from '../../../test/support/insertRecords';
+import {
+  insertAbsence,
+  insertWorkType,
+  insertPieceEntry,
+  insertAdjustment,
+  insertShift,
+} from '../../../test/support/insertRecords';
 import { createDebtFixture, createSalaryFixture } from '../../../test/support/payrollFixtures';
 import { readWorkbook } from '../../../test/support/readWorkbook';
 import { getPayrollRecords } from '../../database/exports/getPayrollRecords';
-import { carryDebt } from '../../database/payments/carryDebt';
+import { carryDebts } from '../../database/payments/carryDebts';
 
 const JANUARY = { startDate: '2027-01-01', endDate: '2027-01-31' };
 // Excel counts dates in days from 30 December 1899.
@@ -72,6 +78,14 @@ describe('createPayrollWorkbook', () => {
     expect((await createSheets(context))['Time sheet'].rows[0][JANUARY_15_SERIAL]).toBe('S 0.5');
   });
 
+  it('marks a date with only piecework in the time sheet', async () => {
+    const { context, workerId } = await createSalaryFixture();
+    const { id: workTypeId } = await insertWorkType(context);
+    await insertPieceEntry(context, { workerId, workTypeId });
+
+    expect((await createSheets(context))['Time sheet'].rows[0][JANUARY_15_SERIAL]).toBe('P');
+  });
+
   it('references a two-letter column in a total formula', async () => {
     const { context } = await createSalaryFixture();
 
@@ -81,8 +95,8 @@ describe('createPayrollWorkbook', () => {
   });
 
   it('distinguishes a carried debt from a cash advance', async () => {
-    const { context, key } = await createDebtFixture();
-    await carryDebt(context, key);
+    const { context, periodId } = await createDebtFixture();
+    await carryDebts(context, { periodId });
 
     const sheets = await createSheets(context, { range: { ...JANUARY, endDate: '2027-02-28' } });
 

@@ -4,7 +4,7 @@ import { createTestDatabase } from '../../../test/support/createTestDatabase';
 import { insertAbsence, insertAdjustment, insertWorker } from '../../../test/support/insertRecords';
 import { createDebtFixture, getPayrollLine } from '../../../test/support/payrollFixtures';
 import { renderApp } from '../../../test/support/renderApp';
-import { carryDebt } from '../../database/payments/carryDebt';
+import { carryDebts } from '../../database/payments/carryDebts';
 import { closePeriod } from '../../database/payroll/closePeriod';
 
 describe('Adjustments', () => {
@@ -97,7 +97,7 @@ describe('a carried debt', () => {
 
   beforeEach(async () => {
     fixture = await createDebtFixture();
-    await carryDebt(fixture.context, fixture.key);
+    await carryDebts(fixture.context, { periodId: fixture.periodId });
     user = await renderApp(fixture.context);
     await user.press('Adjustments', 'Advance', 'Next period');
   });

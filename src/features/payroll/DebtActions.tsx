@@ -1,14 +1,12 @@
 import { useLingui } from '@lingui/react/macro';
-import Forward from 'lucide-react-native/icons/forward';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { carryDebt } from '../../database/payments/carryDebt';
+import { CarryOverButton } from './CarryOverButton';
 import { deleteCarriedDebts } from '../../database/payments/deleteCarriedDebts';
 import type { Payslip } from '../../domain/pay/payroll';
 import { describeIssue } from '../../i18n/errors/describeError';
 import { useFormatter } from '../../i18n/FormatterProvider';
-import { Button } from '../../ui/Button';
 import { Text } from '../../ui/Text';
 import { TextButton } from '../../ui/TextButton';
 import { SPACING } from '../../ui/theme';
@@ -22,30 +20,21 @@ export function DebtActions({ period, line }: Payslip): ReactNode {
   const formatter = useFormatter();
   const confirm = useConfirm();
   const { runAction, showSuccess } = useFeedback();
-  const saveCarriedDebt = useDatabaseMutation(carryDebt);
   const removeCarriedDebts = useDatabaseMutation(deleteCarriedDebts);
   const { workerId, owedAmount, carriedAmount } = line;
+  const filter = { periodId: period.id, workerIds: [workerId] };
   if (owedAmount === 0 && carriedAmount === 0) {
     return null;
-  }
-
-  const revertCarryOver = (): Promise<unknown> =>
-    removeCarriedDebts({ periodId: period.id, workerIds: [workerId] });
-
-  async function applyCarryOver(): Promise<void> {
-    await saveCarriedDebt({ periodId: period.id, workerId });
-    // Reverting deletes the whole advance, so it is no Undo for an increase of an earlier one.
-    showSuccess(t`Debt carried over`, carriedAmount === 0 ? revertCarryOver : undefined);
   }
 
   async function confirmRevert(): Promise<void> {
     const isConfirmed = await confirm({
       title: t`Undo carry-over`,
       message: t`The debt returns to this period and is no longer deducted in the next one.`,
-      confirmLabel: t`Undo`,
+      confirmLabel: t`Undo carry-over`,
     });
     if (isConfirmed) {
-      await revertCarryOver();
+      await removeCarriedDebts(filter);
       showSuccess(t`Carry-over undone`);
     }
   }
@@ -58,13 +47,7 @@ export function DebtActions({ period, line }: Payslip): ReactNode {
         </Text>
       )}
       {period.status === 'closed' && owedAmount > 0 && (
-        <Button
-          label={t`Carry over to next period`}
-          icon={Forward}
-          variant="secondary"
-          isCompact
-          onPress={() => runAction(applyCarryOver)}
-        />
+        <CarryOverButton label={t`Carry over to next period`} {...filter} />
       )}
       {carriedAmount > 0 && (
         <TextButton label={t`Undo carry-over`} onPress={() => runAction(confirmRevert)} />

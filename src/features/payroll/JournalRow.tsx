@@ -24,7 +24,7 @@ export function JournalRow({ period }: { period: PeriodSummary }): ReactNode {
   const navigation = useNavigation();
   const today = useToday();
   const formatDaysLeft = useDaysLeftLabel();
-  const { closedAt, net, workerCount, unpaidWorkerCount } = period;
+  const { closedAt, net, workerCount, unpaidWorkerCount, owedAmount } = period;
   const isOpen = period.status === 'open';
 
   function describeStatus(): string {
@@ -40,15 +40,21 @@ export function JournalRow({ period }: { period: PeriodSummary }): ReactNode {
     return joinDetails(status, dayCount < 0 ? t`Ready to close` : formatDaysLeft(dayCount));
   }
 
-  function describeWorkers(): string {
+  function getCaption(): { text: string; color?: 'warning' | 'danger' } {
     if (isOpen || workerCount === 0) {
-      return t`${plural(workerCount, { one: '# worker', other: '# workers' })}`;
+      return { text: t`${plural(workerCount, { one: '# worker', other: '# workers' })}` };
     }
-    return unpaidWorkerCount > 0
-      ? t`${plural(unpaidWorkerCount, { one: '# not paid yet', other: '# not paid yet' })}`
-      : t`All paid`;
+    if (unpaidWorkerCount > 0) {
+      return {
+        text: t`${plural(unpaidWorkerCount, { one: '# not paid yet', other: '# not paid yet' })}`,
+        color: 'warning',
+      };
+    }
+    const amount = formatMoney(owedAmount);
+    return owedAmount > 0 ? { text: t`Owed ${amount}`, color: 'danger' } : { text: t`All paid` };
   }
 
+  const caption = getCaption();
   return (
     <ListRow
       leading={isOpen ? <IconTile icon={BookOpen} tone="primary" /> : <IconTile icon={Lock} />}
@@ -56,8 +62,8 @@ export function JournalRow({ period }: { period: PeriodSummary }): ReactNode {
       subtitle={describeStatus()}
       value={formatMoney(net)}
       valueColor={net < 0 ? 'danger' : 'text'}
-      valueCaption={describeWorkers()}
-      valueCaptionColor={!isOpen && unpaidWorkerCount > 0 ? 'warning' : 'textMuted'}
+      valueCaption={caption.text}
+      valueCaptionColor={caption.color ?? 'textMuted'}
       onPress={() => navigation.navigate('PeriodDetail', { periodId: period.id })}
     />
   );

@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { type ReactNode, useMemo, useState } from 'react';
 
+import { CarryOverButton } from './CarryOverButton';
 import { PayAllButton } from './PayAllButton';
 import { PaymentRow } from './PaymentRow';
 import { PaymentSummary } from './PaymentSummary';
@@ -39,6 +40,8 @@ export function PaymentChecklist({
 
   const isSearching = searchText.trim() !== '';
   const workers = searchWorkers(sortedWorkers, searchText);
+  const canCarryAll =
+    period.status === 'closed' && lines.filter((line) => line.owedAmount > 0).length > 1;
   return (
     <Screen
       title={title}
@@ -54,7 +57,16 @@ export function PaymentChecklist({
         />
       )}
       <GroupedList
-        header={!isSearching && <PaymentSummary {...payroll} />}
+        header={
+          !isSearching && (
+            <>
+              <PaymentSummary {...payroll} />
+              {canCarryAll && (
+                <CarryOverButton label={t`Carry over all debts`} periodId={period.id} />
+              )}
+            </>
+          )
+        }
         sections={[
           { key: 'unsettled', items: workers.filter(({ id }) => !settledIds.has(id)) },
           { key: 'settled', items: workers.filter(({ id }) => settledIds.has(id)) },

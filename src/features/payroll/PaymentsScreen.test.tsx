@@ -6,6 +6,7 @@ import {
   createSalaryFixture,
 } from '../../../test/support/payrollFixtures';
 import { renderApp } from '../../../test/support/renderApp';
+import { addPayment } from '../../database/payments/addPayment';
 import { payWorkersInFull } from '../../database/payments/payWorkersInFull';
 import { closePeriod } from '../../database/payroll/closePeriod';
 import { getPeriodPayroll } from '../../database/payroll/getPeriodPayroll';
@@ -19,6 +20,13 @@ async function createThreeWorkerFixture() {
   const { id: workerId } = await insertWorker(context, { name: 'Emeka Obi' });
   await insertAdjustment(context, { workerId, kind: 'advance', amount: 20_000 });
   await closePeriod(context, periodId);
+  return fixture;
+}
+
+/** Amina owes 50.00 and Emeka 200.00. */
+async function createTwoDebtFixture() {
+  const fixture = await createThreeWorkerFixture();
+  await addPayment(fixture.context, { ...fixture.key, id: 'payment', amount: 170_000 });
   return fixture;
 }
 
@@ -124,9 +132,26 @@ describe('Payments', () => {
     const fixture = await createThreeWorkerFixture();
     const user = await openPayments(fixture);
 
-    await user.press('Carry over to next period', 'Undo carry-over', 'Undo');
+    await user.press('Carry over to next period', 'Undo carry-over', 'Undo carry-over');
 
     expect(await listLineValues(fixture, 'owedAmount')).toEqual([0, 0, 20_000]);
+  });
+
+  it('carries all debts over at once', async () => {
+    const user = await openPayments(await createTwoDebtFixture());
+
+    await user.press('Carry over all debts');
+
+    expect(screen.getByText('2 debts carried over')).toBeVisible();
+  });
+
+  it('restores all debts with one Undo', async () => {
+    const fixture = await createTwoDebtFixture();
+    const user = await openPayments(fixture);
+
+    await user.press('Carry over all debts', 'Undo');
+
+    expect(await listLineValues(fixture, 'owedAmount')).toEqual([5000, 0, 20_000]);
   });
 
   it('offers to pay only the matching workers during a search', async () => {

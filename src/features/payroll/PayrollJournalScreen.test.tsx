@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { insertAdjustment } from '../../../test/support/insertRecords';
 import {
   createClosedSalaryFixture,
+  createDebtFixture,
   createSalaryFixture,
   resolvePeriodId,
 } from '../../../test/support/payrollFixtures';
@@ -43,6 +44,14 @@ describe('Payroll journal', () => {
     expect(
       screen.getByLabelText('Jan 1 – 31, Closed Jan 15, $1,650.00, 1 not paid yet'),
     ).toBeVisible();
+  });
+
+  it('shows what workers still owe in a closed period', async () => {
+    const { context } = await createDebtFixture();
+
+    await openJournal(context);
+
+    expect(screen.getByText('Owed $60.00')).toBeVisible();
   });
 
   it('labels the bars of weekly periods with their start dates', async () => {

@@ -8,7 +8,7 @@ import {
   resolvePeriodId,
 } from '../../../test/support/payrollFixtures';
 import { renderApp } from '../../../test/support/renderApp';
-import { carryDebt } from '../../database/payments/carryDebt';
+import { carryDebts } from '../../database/payments/carryDebts';
 import { closePeriod } from '../../database/payroll/closePeriod';
 import { changePeriodSchedule } from '../../database/periods/changePeriodSchedule';
 
@@ -146,8 +146,8 @@ describe('Period detail', () => {
   });
 
   it('says that reopening removes the carried advances', async () => {
-    const { context, key } = await createDebtFixture();
-    await carryDebt(context, key);
+    const { context, periodId } = await createDebtFixture();
+    await carryDebts(context, { periodId });
     const user = await openJanuary(context);
 
     await user.press('Reopen');
@@ -156,8 +156,8 @@ describe('Period detail', () => {
   });
 
   it('shows why a period whose debt was carried into a closed one cannot reopen', async () => {
-    const { context, key } = await createDebtFixture();
-    const advance = await carryDebt(context, key);
+    const { context, periodId } = await createDebtFixture();
+    const [advance] = (await carryDebts(context, { periodId })).advances;
     await closePeriod(context, advance.periodId);
     const user = await openJanuary(context);
 

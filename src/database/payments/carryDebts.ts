@@ -1,14 +1,22 @@
+import { deleteCarriedDebts } from './deleteCarriedDebts';
 import { addDays } from '../../domain/dates';
 import { createClosedPeriodIssue } from '../../domain/issues/payrollIssue';
 import { assertInRange, getAmountRule } from '../../domain/numbers/numberRules';
 import type { MoneyAdjustment, Period } from '../../domain/records';
 import { ValidationError } from '../../domain/ValidationError';
-import { getPayslip } from '../payroll/getPayslip';
-import type { PayLineKey } from '../payroll/payScope';
+import { insertRows } from '../insertRows';
+import { getFilteredPayroll, type PayrollFilter } from '../payroll/getPeriodPayroll';
 import { ensurePeriods } from '../periods/ensurePeriods';
 import { getNearestPeriod } from '../periods/findPeriod';
 import { getSettings } from '../settings/getSettings';
 import { type DatabaseContext, runTransaction } from '../transaction';
+
+export type CarryOver = {
+  periodId: string;
+  advances: MoneyAdjustment[];
+  /** The earlier versions of the `advances` that were increased. */
+  previousAdvances: MoneyAdjustment[];
+};
 
 async function resolveNextOpenPeriod(context: DatabaseContext, period: Period): Promise<Period> {
   const date = addDays(period.endDate, 1);
@@ -21,42 +29,46 @@ async function resolveNextOpenPeriod(context: DatabaseContext, period: Period): 
 }
 
 /**
- * Moves what a closed line owes to the next period as a linked advance, and returns that advance,
- * or null if nothing is owed. A line has at most one such advance: a later overpayment increases it.
+ * Moves what `workerIds`, or everyone, owe in a closed period to the next one as linked advances.
+ * A line has at most one such advance: a later overpayment increases it. Returns the input of
+ * `revertCarryOver`, or null if nothing is owed.
  */
-export function carryDebt(
+export function carryDebts(
   context: DatabaseContext,
-  { periodId, workerId }: PayLineKey,
-): Promise<MoneyAdjustment | null> {
+  filter: PayrollFilter,
+): Promise<CarryOver | null> {
   return runTransaction(context, async (context) => {
-    const payslip = await getPayslip(context, { periodId, workerId });
-    if (!payslip || payslip.line.owedAmount === 0) {
+    const { period, lines } = await getFilteredPayroll(context, filter);
+    const owingLines = lines.filter(({ owedAmount }) => owedAmount > 0);
+    if (owingLines.length === 0) {
       return null;
     }
-    const { period, line } = payslip;
     if (period.status === 'open') {
       throw new ValidationError({ code: 'debtPeriodOpen' });
     }
     const nextPeriod = await resolveNextOpenPeriod(context, period);
-    const amount = line.carriedAmount + line.owedAmount;
     const { currency } = await getSettings(context);
-    assertInRange(amount, getAmountRule(currency));
-    return context.database
-      .insertInto('adjustment')
-      .values({
+    const previousAdvances = await deleteCarriedDebts(context, {
+      periodId: period.id,
+      workerIds: owingLines.map(({ workerId }) => workerId),
+    });
+    const advances = owingLines.map(({ workerId, carriedAmount, owedAmount }): MoneyAdjustment => {
+      const amount = carriedAmount + owedAmount;
+      assertInRange(amount, getAmountRule(currency));
+      return {
         id: context.generateId(),
         workerId,
         periodId: nextPeriod.id,
         date: nextPeriod.startDate,
         createdAt: context.clock.getTime(),
         kind: 'advance',
+        reason: null,
+        sourcePeriodId: period.id,
+        ...previousAdvances.find((advance) => advance.workerId === workerId),
         amount,
-        sourcePeriodId: periodId,
-      })
-      .onConflict((conflict) =>
-        conflict.columns(['sourcePeriodId', 'workerId']).doUpdateSet({ amount }),
-      )
-      .returningAll()
-      .executeTakeFirstOrThrow();
+      };
+    });
+    await insertRows(context.database, 'adjustment', advances);
+    return { periodId: period.id, advances, previousAdvances };
   });
 }
