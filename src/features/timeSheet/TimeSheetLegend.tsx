@@ -15,25 +15,28 @@ export function TimeSheetLegend({ isPinned }: { isPinned?: boolean }): ReactNode
   const { t } = useLingui();
   const styles = useStyles();
   return (
-    <View style={[styles.legend, !isPinned && styles.belowRows]}>
+    <View style={[styles.badges, !isPinned && styles.belowRows]}>
       <View style={styles.overtime}>
         <Icon icon={Plus} color="onPrimary" size={12} />
         <Text variant="badge" color="onPrimary">{t`Overtime`}</Text>
       </View>
       <Badge label={`${t(PIECEWORK_MARK)} ${t`Piecework`}`} tone="primary" />
-      {ABSENCE_KINDS.map((kind) => (
-        <Badge
-          key={kind}
-          label={`${t(ABSENCE_MARKS[kind])} ${t(ABSENCE_KIND_LABELS[kind])}`}
-          tone={ENTRY_ICONS[kind].tone}
-        />
-      ))}
+      <View style={styles.badges}>
+        {ABSENCE_KINDS.map((kind) => (
+          <Badge
+            key={kind}
+            label={`${t(ABSENCE_MARKS[kind])} ${t(ABSENCE_KIND_LABELS[kind])}`}
+            tone={ENTRY_ICONS[kind].tone}
+          />
+        ))}
+      </View>
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  legend: {
+  badges: {
+    maxWidth: '100%',
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
