@@ -16,7 +16,7 @@ import { useExportMenu } from '../shared/useExportMenu';
 import { usePeriodQuery } from '../shared/usePeriodQuery';
 
 // In a shorter window, or with larger text, a pinned legend would leave too few rows in view.
-const MIN_HEIGHT_FOR_PINNED_LEGEND = 640;
+const MIN_HEIGHT_FOR_PINNED_LEGEND = 720;
 
 function loadTimeSheet(context: DatabaseContext, period: Period): Promise<TimeSheet> {
   return getTimeSheet(context, period.id);
