@@ -1,9 +1,9 @@
 import { addPayment } from '../../src/database/payments/addPayment';
 import { carryDebts } from '../../src/database/payments/carryDebts';
-import { deleteCarriedDebts } from '../../src/database/payments/deleteCarriedDebts';
 import { deletePayments } from '../../src/database/payments/deletePayments';
 import { payWorkersInFull } from '../../src/database/payments/payWorkersInFull';
 import { restorePayments } from '../../src/database/payments/restorePayments';
+import { revertCarryOver } from '../../src/database/payments/revertCarryOver';
 import { closePeriod } from '../../src/database/payroll/closePeriod';
 import { reopenPeriod } from '../../src/database/payroll/reopenPeriod';
 import { changePeriodSchedule } from '../../src/database/periods/changePeriodSchedule';
@@ -91,8 +91,7 @@ export const PERIOD_ACTIONS = {
       ),
     run: (context, _, { period, workerId }) =>
       carryDebts(context, { periodId: period.id, workerIds: [workerId] }),
-    undo: (context, { sourcePeriodId, workerId }) =>
-      deleteCarriedDebts(context, { periodId: sourcePeriodId, workerIds: [workerId] }),
+    undo: revertCarryOver,
   },
   restoreBackup: {
     async run(context) {
