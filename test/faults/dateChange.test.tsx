@@ -43,6 +43,17 @@ describe('with the app open', () => {
     expect(await screen.findByLabelText('Net by Feb 28, $3,100.00')).toBeVisible();
     expect(screen.getByText('Period ready to close')).toBeVisible();
   });
+
+  it('Home moves to the next period after a failed write succeeds on retry', async () => {
+    const { context } = await launchBeforeMidnight('2027-01-31');
+    context.device.faults.failWhen((operation) => operation.includes('insert into "period"'));
+    context.clock.setTime('2027-02-01T00:00:00+13:00');
+    await screen.findByText('Monday, Feb 1');
+
+    context.device.faults.reset();
+
+    expect(await screen.findByLabelText('Net by Feb 28, $3,100.00')).toBeVisible();
+  });
 });
 
 describe('on resume', () => {

@@ -1,4 +1,4 @@
-import { createContext, type ReactNode, useEffect, useState } from 'react';
+import { createContext, type ReactNode, useEffect, useRef, useState } from 'react';
 
 import { useDatabaseMutation } from './useDatabaseMutation';
 import { ensureCurrentPeriod } from '../../database/periods/ensurePeriods';
@@ -17,13 +17,14 @@ export function TodayProvider({ children }: { children: ReactNode }): ReactNode 
   const { clock, appState } = useServices();
   const openCurrentPeriod = useDatabaseMutation(ensureCurrentPeriod);
   const [today, setToday] = useState(() => getToday(clock));
+  const needsRetryRef = useRef(false);
 
   useEffect(() => {
     function updateToday(): void {
-      if (getToday(clock) !== today) {
+      if (getToday(clock) !== today || needsRetryRef.current) {
+        needsRetryRef.current = false;
         setToday(getToday(clock));
-        // After a failure, the next save or launch creates the period and reports its own error.
-        openCurrentPeriod().catch(() => {});
+        openCurrentPeriod().catch(() => (needsRetryRef.current = true));
       }
     }
     const timer = setInterval(updateToday, POLL_INTERVAL_MS);
