@@ -2,6 +2,7 @@ import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
+import { findLayoutProblems } from './findLayoutProblems';
 import type { Scene } from './scene';
 import { applyVariant, VARIANTS } from './variants';
 import type { AppDriver } from '../automation/createAppDriver';
@@ -40,6 +41,8 @@ async function captureScene(app: AppDriver, scene: Scene): Promise<string[]> {
       if (variantNames.includes(variantName)) {
         await applyVariant(app.page, variant);
         await app.page.waitForTimeout(LAYOUT_DELAY_MS);
+        const layoutProblems = await findLayoutProblems(app.page);
+        app.problems.push(...layoutProblems.map((problem) => `${variantName}: ${problem}`));
         await app.page.screenshot({
           path: path.join(OUTPUT_DIRECTORY, variantName, `${scene.name}.png`),
         });
