@@ -21,6 +21,14 @@ describe('formatMoney', () => {
   });
 });
 
+describe('formatDate', () => {
+  it('capitalizes the weekday of a heading', () => {
+    const { formatDate } = createTestFormatter({ language: 'ru' });
+
+    expect(formatDate('2027-01-15', 'withLongWeekday')).toBe('Пятница, 15 янв.');
+  });
+});
+
 describe('formatDateRange', () => {
   it.each([
     ['en', 'Jan 1 – 31, 2027'],

@@ -52,7 +52,9 @@ export function createDateFormats(locale: Locale): DateFormats {
       formats.get(style) ??
       new Intl.DateTimeFormat(locale.tag, { ...DATE_STYLES[style], timeZone: 'UTC' });
     formats.set(style, format);
-    return format.format(getUtcMidnight(date));
+    const text = format.format(getUtcMidnight(date));
+    // This style starts headings, and most languages write weekdays in lower case.
+    return style === 'withLongWeekday' ? text.charAt(0).toUpperCase() + text.slice(1) : text;
   }
 
   // Hermes has no DateTimeFormat.formatRange.

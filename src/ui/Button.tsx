@@ -72,6 +72,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
     borderRadius: RADII.button,
   },
-  regular: { minHeight: CONTROL_HEIGHT },
+  regular: { minHeight: CONTROL_HEIGHT, paddingHorizontal: SPACING.sm },
   label: { flexShrink: 1 },
 });

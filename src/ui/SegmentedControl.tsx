@@ -4,6 +4,9 @@ import { View } from 'react-native';
 import { Text } from './Text';
 import { createThemedStyles, RADII, SPACING } from './theme';
 import { Touchable } from './Touchable';
+import { useTextWidth } from './useTextWidth';
+
+const MIN_WIDTH_FOR_ONE_LINE = 280;
 
 export type Option<Value> = { value: Value; label: string };
 
@@ -19,6 +22,7 @@ export function SegmentedControl<Value>({
   onChange,
 }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
+  const hasTwoColumns = useTextWidth() < MIN_WIDTH_FOR_ONE_LINE;
   return (
     <View role="tablist" style={styles.track}>
       {options.map((option) => {
@@ -30,7 +34,7 @@ export function SegmentedControl<Value>({
             label={option.label}
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, hasTwoColumns && styles.halfWidth]}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               <Text
@@ -56,6 +60,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surfaceVariant,
   },
   target: { flexGrow: 1, flexShrink: 1, padding: 3 },
+  halfWidth: { minWidth: '50%' },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',

@@ -72,7 +72,6 @@ export function EquipmentForm({
       <TextField
         field={fields.name}
         label={t({ message: 'Name', context: 'equipment' })}
-        placeholder={t`Drill, ladder, generator`}
         autoFocus={item === null}
       />
       <Columns>

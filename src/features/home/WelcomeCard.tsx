@@ -57,7 +57,7 @@ const useStyles = createThemedStyles((colors) => ({
     marginEnd: -10,
     borderRadius: RADII.pill,
     borderWidth: 3,
-    borderColor: colors.onAccent,
+    borderColor: colors.summaryCardOutline,
     overflow: 'hidden',
   },
   message: { marginBottom: SPACING.sm },

@@ -14,11 +14,7 @@ import { CheckboxMark } from '../../ui/CheckboxMark';
 import { ListRow } from '../../ui/list/ListRow';
 import { SPACING, TONES } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
-import { useTextWidth } from '../../ui/useTextWidth';
 import { WorkerAvatar } from '../shared/WorkerAvatar';
-
-// Below this text width, an avatar would leave too little room for a large amount.
-const MIN_AVATAR_LAYOUT_WIDTH = 340;
 
 type PaymentRowProps = Payslip & { workerLabel: string; onOpenMenu: () => void };
 
@@ -26,7 +22,6 @@ export function PaymentRow({ period, line, workerLabel, onOpenMenu }: PaymentRow
   const { t } = useLingui();
   const formatter = useFormatter();
   const { payInFull } = usePaymentActions();
-  const hasAvatar = useTextWidth() >= MIN_AVATAR_LAYOUT_WIDTH;
   const status = getPaymentStatus(line);
   const isPaid = status === 'paid';
   const cashAmount = isPaid ? line.paidAmount : line.unpaidAmount;
@@ -42,10 +37,10 @@ export function PaymentRow({ period, line, workerLabel, onOpenMenu }: PaymentRow
       <View style={styles.row}>
         <View style={styles.content}>
           <ListRow
-            leading={hasAvatar && <WorkerAvatar worker={line.worker} />}
+            leading={<WorkerAvatar worker={line.worker} />}
             title={workerLabel}
             {...subtitleProps}
-            value={isPaid || status === 'unpaid' ? formatter.formatMoney(cashAmount) : undefined}
+            value={isPaid || status === 'unpaid' ? formatter.formatMoney(cashAmount) : ''}
             valueColor={isPaid ? 'textMuted' : 'text'}
             onPress={onOpenMenu}
           />

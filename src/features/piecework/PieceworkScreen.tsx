@@ -19,7 +19,6 @@ import { Columns } from '../../ui/Columns';
 import { GroupedList, type ListSection } from '../../ui/list/GroupedList';
 import { Screen } from '../../ui/screen/Screen';
 import { EmptyState } from '../../ui/states/EmptyState';
-import { useTextWidth } from '../../ui/useTextWidth';
 import { ENTRY_ICONS } from '../shared/entryIcons';
 import { PeriodStepper } from '../shared/PeriodStepper';
 import { PieceEntryRow } from '../shared/PieceEntryRow';
@@ -27,9 +26,6 @@ import { QueryFallback } from '../shared/QueryFallback';
 import { usePeriodQuery } from '../shared/usePeriodQuery';
 import { useWorkerDirectory } from '../shared/useWorkerDirectory';
 import { WorkerAvatar } from '../shared/WorkerAvatar';
-
-// In a narrower row, the name and the arithmetic fit side by side only without the avatar.
-const MIN_WIDTH_FOR_AVATARS = 360;
 
 const DEFAULT_FILTER: PieceworkFilter = { date: null, limit: DEFAULT_ENTRY_LIMIT };
 
@@ -58,7 +54,6 @@ function createSections(
 export function PieceworkScreen({ navigation }: RouteProps<'Piecework'>): ReactNode {
   const { t } = useLingui();
   const formatter = useFormatter();
-  const hasAvatars = useTextWidth() >= MIN_WIDTH_FOR_AVATARS;
   const [filter, setFilter] = useState(DEFAULT_FILTER);
   const query = usePeriodQuery(loadPiecework, undefined, filter);
   const { data, entryDate } = query;
@@ -121,7 +116,7 @@ export function PieceworkScreen({ navigation }: RouteProps<'Piecework'>): ReactN
         renderItem={(entry) => (
           <PieceEntryRow
             entry={entry}
-            leading={hasAvatars && <WorkerAvatar worker={getWorker(entry.workerId)} />}
+            leading={<WorkerAvatar worker={getWorker(entry.workerId)} />}
             title={getWorker(entry.workerId).label}
             subtitle={entry.workTypeName}
           />

@@ -78,13 +78,11 @@ const styles = StyleSheet.create({
   container: { marginBottom: -SPACING.md },
   note: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    alignContent: 'center',
     columnGap: SPACING.md,
     // Equal with and without the button, so that a toggle does not move the rows.
     minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: SPACING.xs,
   },
-  noteText: { flexGrow: 1, maxWidth: '100%', paddingVertical: SPACING.xs },
+  noteText: { flex: 1, paddingVertical: SPACING.xs },
 });

@@ -8,6 +8,10 @@ import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { type ColorName, SPACING } from '../theme';
 import { Touchable, type TouchableProps } from '../Touchable';
+import { useTextWidth } from '../useTextWidth';
+
+// Below this text width, a title and a value fit side by side only without the leading icon.
+const MIN_WIDTH_FOR_LEADING = 350;
 
 /** When the title would get less room than this, the value moves to its own line. */
 function getMinTitleWidth(title: string): number {
@@ -55,9 +59,10 @@ export function ListRow({
 }: ListRowProps): ReactNode {
   // Set as width: Fabric keeps a view's first flexBasis, also when the row is recycled.
   const titleWidth = getMinTitleWidth(title) * useWindowDimensions().fontScale;
+  const hasRoomForLeading = useTextWidth() >= MIN_WIDTH_FOR_LEADING || value === undefined;
   const content = (
     <>
-      {leading}
+      {hasRoomForLeading && leading}
       <View style={styles.content}>
         <View style={[styles.titles, { width: titleWidth }]}>
           <Text variant="bodyStrong" color={titleColor}>

@@ -53,5 +53,5 @@ const styles = StyleSheet.create({
     paddingVertical: 2 * SPACING.xl,
   },
   texts: { gap: SPACING.sm, width: '100%', maxWidth: 320 },
-  actions: { gap: SPACING.xs, marginTop: SPACING.sm, minWidth: 200, maxWidth: '100%' },
+  actions: { gap: SPACING.xs, marginTop: SPACING.sm, width: '100%', maxWidth: 280 },
 });
