@@ -26,6 +26,14 @@ describe('Language', () => {
     expect(screen.getByText('Sa, So')).toBeVisible();
   });
 
+  it('translates a screen that was already mounted', async () => {
+    const { user } = await openSettings();
+
+    await user.press('Language', 'Deutsch', 'Zurück');
+
+    expect(screen.getByText('Stundenzettel')).toBeVisible();
+  });
+
   it('follows the phone until one is chosen', async () => {
     const { user } = await openSettings();
 
@@ -118,7 +126,7 @@ describe('Crash reports', () => {
 
     await user.press('Send crash reports', 'Privacy');
 
-    expect(crashReporter).toMatchObject({ isStarted: false, screenNames: ['Settings'] });
+    expect(crashReporter).toMatchObject({ isStarted: false, screenNames: ['Home', 'Settings'] });
   });
 
   it('do not start when the consent cannot be saved', async () => {
