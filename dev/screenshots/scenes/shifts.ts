@@ -85,6 +85,21 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'shift-log-loading',
+    async open(app) {
+      // Delays the next statement on its way to SQLite's web worker.
+      await app.page.evaluate(() => {
+        const { postMessage } = Worker.prototype;
+        Worker.prototype.postMessage = function (message: unknown) {
+          Worker.prototype.postMessage = postMessage;
+          setTimeout(() => this.postMessage(message), 3000);
+        };
+      });
+      await app.page.getByText('Shift log').click();
+      await app.page.getByLabel('Loading').waitFor();
+    },
+  },
+  {
     name: 'shift-log-read-failure',
     async open(app) {
       await app.failOperations(/from "shift"/);

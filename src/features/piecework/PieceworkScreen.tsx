@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import Calculator from 'lucide-react-native/icons/calculator';
+import Plus from 'lucide-react-native/icons/plus';
 import Tags from 'lucide-react-native/icons/tags';
 import { type ReactNode, useMemo, useState } from 'react';
 
@@ -71,16 +72,12 @@ export function PieceworkScreen({ navigation }: RouteProps<'Piecework'>): ReactN
     return <QueryFallback title={title} query={query} />;
   }
   const dates = data.dayTotals.map(({ date }) => date);
+  const addAction = {
+    label: t`Add entry`,
+    onPress: () => navigation.navigate('PieceEntryForm', { date: data.filterDate ?? entryDate }),
+  };
   return (
-    <Screen
-      title={title}
-      layout="fixed"
-      addAction={{
-        label: t`Add entry`,
-        onPress: () =>
-          navigation.navigate('PieceEntryForm', { date: data.filterDate ?? entryDate }),
-      }}
-    >
+    <Screen title={title} layout="fixed" addAction={addAction}>
       <PeriodStepper
         position={data.position}
         onSelectDate={(selectedDate) => {
@@ -130,6 +127,7 @@ export function PieceworkScreen({ navigation }: RouteProps<'Piecework'>): ReactN
             {...ENTRY_ICONS.piecework}
             title={t`No piecework in this period`}
             message={t`Count the whole crew’s work in Tally, or add entries one by one.`}
+            action={{ ...addAction, icon: Plus }}
           />
         }
       />

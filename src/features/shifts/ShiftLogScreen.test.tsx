@@ -64,6 +64,14 @@ describe('Shift log', () => {
     expect(screen.queryByText('Undo')).toBeNull();
   });
 
+  it('dismisses a toast without Undo on OK', async () => {
+    const user = await openShiftLog();
+
+    await user.press('Amina Yusuf', 'Save shift', 'OK');
+
+    expect(screen.queryByText('Shift saved')).toBeNull();
+  });
+
   it('shows the new hours after a shift is edited', async () => {
     const user = await openShiftLog();
 

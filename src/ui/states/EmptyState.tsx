@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button, type ButtonProps } from '../Button';
 import { IconTile, type IconTileProps } from '../IconTile';
 import { Text } from '../Text';
 import { type Action, TextButton } from '../TextButton';
 import { SPACING } from '../theme';
+
+const CONTENT_WIDTH = 284;
 
 export type EmptyStateProps = Omit<IconTileProps, 'size'> & {
   title: string;
@@ -22,10 +24,11 @@ export function EmptyState({
   action,
   secondaryAction,
 }: EmptyStateProps): ReactNode {
+  const maxWidth = CONTENT_WIDTH * useWindowDimensions().fontScale;
   return (
     <View style={styles.container}>
       <IconTile icon={icon} tone={tone} size={72} />
-      <View style={styles.texts}>
+      <View style={[styles.texts, { maxWidth }]}>
         <Text role="heading" variant="heading" align="center">
           {title}
         </Text>
@@ -35,7 +38,7 @@ export function EmptyState({
           </Text>
         )}
       </View>
-      <View style={styles.actions}>
+      <View style={[styles.actions, { maxWidth }]}>
         {action && <Button {...action} />}
         {secondaryAction && <TextButton {...secondaryAction} />}
       </View>
@@ -52,6 +55,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: 2 * SPACING.xl,
   },
-  texts: { gap: SPACING.sm, width: '100%', maxWidth: 320 },
-  actions: { gap: SPACING.xs, marginTop: SPACING.sm, width: '100%', maxWidth: 280 },
+  texts: { gap: SPACING.sm, width: '100%' },
+  actions: { gap: SPACING.xs, marginTop: SPACING.sm, width: '100%' },
 });

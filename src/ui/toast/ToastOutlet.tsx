@@ -25,7 +25,7 @@ export function ToastOutlet(): ReactNode {
       <Text color="onToast" style={styles.message}>
         {message}
       </Text>
-      {action && (
+      {action ? (
         <TextButton
           label={action.label}
           color="accent"
@@ -34,6 +34,8 @@ export function ToastOutlet(): ReactNode {
             action.onPress();
           }}
         />
+      ) : (
+        <TextButton label={t`OK`} color="accent" onPress={() => setToast(null)} />
       )}
     </FadeInView>
   );
