@@ -41,6 +41,16 @@ describe('Launch failure screen', () => {
     expect(screen.getByText('Amina Yusuf')).toBeVisible();
   });
 
+  it('discards the staged copy when the confirmation is canceled', async () => {
+    const { user, backupBytes } = await launchWithCorruptedDatabase();
+    user.services.filePicker.selectedBytes = backupBytes;
+
+    await user.press('Restore a backup', 'Cancel');
+
+    expect([...user.services.sqlite.databases.keys()]).toEqual(['payroll.db']);
+    expect(await user.services.files.list('document/staged-photos')).toEqual([]);
+  });
+
   it('shows why a chosen file cannot be restored', async () => {
     const { user, backupBytes } = await launchWithCorruptedDatabase();
     user.services.filePicker.selectedBytes = backupBytes.slice(0, 200);

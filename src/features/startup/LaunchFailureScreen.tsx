@@ -8,6 +8,7 @@ import { describeError, describeIssue } from '../../i18n/errors/describeError';
 import { useFormatter } from '../../i18n/FormatterProvider';
 import { useServices } from '../../services/ServicesContext';
 import { applyRestore } from '../../storage/backup/applyRestore';
+import { discardStagedRestore } from '../../storage/backup/discardStagedRestore';
 import { inspectBackup } from '../../storage/backup/inspectBackup';
 import { Banner } from '../../ui/Banner';
 import { StandaloneScreen } from '../../ui/screen/StandaloneScreen';
@@ -34,6 +35,8 @@ export function LaunchFailureScreen({ error, onRetry }: LaunchFailureScreenProps
       if (summary && (await confirmRestore(summary))) {
         await applyRestore(null, services);
         onRetry();
+      } else {
+        await discardStagedRestore(services);
       }
     } catch (caughtError) {
       setRestoreError(caughtError);
