@@ -11,6 +11,7 @@ export const MINUTES_PER_HOUR = 60;
 export const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 export const MS_PER_MINUTE = 60_000;
 export const MS_PER_DAY = MINUTES_PER_DAY * MS_PER_MINUTE;
+export const TENTHS_PER_DAY = 10;
 
 /** Returns the epoch milliseconds of UTC midnight on `date`. */
 export function getUtcMidnight(date: CalendarDate): number {

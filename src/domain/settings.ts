@@ -1,6 +1,6 @@
 import type { Timestamp } from './clock';
-import { type CalendarDate, MINUTES_PER_DAY, MINUTES_PER_HOUR } from './dates';
-import { type Currency, multiplyAndRound } from './money';
+import { type CalendarDate, MINUTES_PER_DAY } from './dates';
+import type { Currency } from './money';
 import { assertInRange, type NumberRule } from './numbers/numberRules';
 import { ValidationError } from './ValidationError';
 
@@ -59,14 +59,6 @@ export const PERIOD_START_DAY_RULE: NumberRule = { decimals: 0, minimum: 1, maxi
 const OVERTIME_MINUTES_RULE: NumberRule = { decimals: 0, minimum: 1, maximum: MINUTES_PER_DAY };
 
 const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
-
-export function convertHundredthsToMinutes(hourHundredths: number): number {
-  return multiplyAndRound([hourHundredths, MINUTES_PER_HOUR], 100);
-}
-
-export function convertMinutesToHundredths(minutes: number): number {
-  return multiplyAndRound([minutes, 100], MINUTES_PER_HOUR);
-}
 
 export function assertValidPayRules(rules: PayRules): void {
   assertInRange(rules.overtimeAfterMinutes, OVERTIME_MINUTES_RULE);

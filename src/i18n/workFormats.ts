@@ -4,10 +4,11 @@ import { msg, plural } from '@lingui/core/macro';
 import type { DateFormats } from './dateFormats';
 import { PAY_TYPE_LABELS, UNIT_LABELS } from './labels';
 import type { NumberFormats } from './numberFormats';
-import { addDays, type CalendarDate, getDateParts, MINUTES_PER_HOUR } from '../domain/dates';
-import { multiplyAndRound } from '../domain/money';
+import { addDays, type CalendarDate, getDateParts, TENTHS_PER_DAY } from '../domain/dates';
 import type { Rate, ShiftTimes, Unit } from '../domain/records';
 import { endsNextDay } from '../domain/shifts/shiftLength';
+import { convertMinutesToHundredths } from '../domain/hours';
+import { joinDetails } from './joinDetails';
 
 /** Formats that combine a number or a date with translated words. */
 export type WorkFormats = {
@@ -28,11 +29,11 @@ export type WorkFormats = {
 export function createWorkFormats(i18n: I18n, formats: NumberFormats & DateFormats): WorkFormats {
   return {
     formatHours(minutes) {
-      const hours = formats.formatFixed(multiplyAndRound([minutes, 100], MINUTES_PER_HOUR), 2);
+      const hours = formats.formatFixed(convertMinutesToHundredths(minutes), 2);
       return i18n._(msg`${hours} h`);
     },
     formatDays(dayTenths) {
-      const dayCount = dayTenths / 10;
+      const dayCount = dayTenths / TENTHS_PER_DAY;
       return i18n._(msg`${plural(dayCount, { one: '# day', other: '# days' })}`);
     },
     formatQuantity(quantityThousandths, unit) {
@@ -40,7 +41,7 @@ export function createWorkFormats(i18n: I18n, formats: NumberFormats & DateForma
     },
     formatRate({ payType, baseRate }) {
       const label = i18n._(PAY_TYPE_LABELS[payType]);
-      return payType === 'piece' ? label : `${label} · ${formats.formatMoney(baseRate)}`;
+      return payType === 'piece' ? label : joinDetails(label, formats.formatMoney(baseRate));
     },
     formatShiftTimes({ startMinute, endMinute }) {
       const times = `${formats.formatTime(startMinute)} – ${formats.formatTime(endMinute)}`;

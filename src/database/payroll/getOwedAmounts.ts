@@ -4,11 +4,8 @@ import { createScopeFilter, type PayScope } from './payScope';
 import type { Money } from '../../domain/money';
 import { calculateBalance } from '../../domain/pay/balance';
 import type { DatabaseContext } from '../transaction';
+import { LINE_PAID_AMOUNT } from './unpaidFlags';
 
-const LINE_PAID_AMOUNT = sql`(
-  SELECT sum(amount) FROM payment
-  WHERE payment.periodId = payLine.periodId AND payment.workerId = payLine.workerId
-)`;
 const PERIOD_CARRIED_AMOUNT = sql`(
   SELECT sum(amount) FROM adjustment WHERE sourcePeriodId = payLine.periodId
 )`;

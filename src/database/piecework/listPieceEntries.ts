@@ -1,11 +1,11 @@
 import { sql } from 'kysely';
 
 import type { CalendarDate } from '../../domain/dates';
-import type { PieceEntry, Unit } from '../../domain/records';
 import { type EntryFilter, matchEntries } from '../entries/entryFilter';
 import type { DatabaseContext } from '../transaction';
+import type { NamedPieceEntry } from '../../domain/pay/payrollRecords';
 
-export type PieceEntryListItem = PieceEntry & { workTypeName: string; unit: Unit };
+export type PieceEntryListItem = NamedPieceEntry;
 
 export type PieceEntryList = { entries: PieceEntryListItem[]; hasMore: boolean };
 

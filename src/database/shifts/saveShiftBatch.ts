@@ -1,6 +1,5 @@
 import { createShiftDraft } from './createShiftDraft';
-import { TENTHS_PER_DAY } from '../../domain/absences/expandAbsence';
-import type { CalendarDate } from '../../domain/dates';
+import { type CalendarDate, TENTHS_PER_DAY } from '../../domain/dates';
 import type { Confirmations } from '../../domain/entries/confirmations';
 import type { AbsenceKind, ShiftTimes } from '../../domain/records';
 import { createAbsenceDrafts } from '../absences/createAbsenceDrafts';

@@ -1,9 +1,7 @@
 import { replaceRateHistories } from './editRateHistories';
-import { assertNumberAvailable, listWorkerNumbers } from './workerNumbers';
 import type { Rate, Worker } from '../../domain/records';
 import type { RateChange } from '../../domain/workers/rateEdits';
 import {
-  createWorkerNumberGenerator,
   parseRateTerms,
   parseWorkerDetails,
   type WorkerDetailsInput,
@@ -11,6 +9,11 @@ import {
 import { insertRows } from '../insertRows';
 import { getSettings } from '../settings/getSettings';
 import { type DatabaseContext, runTransaction } from '../transaction';
+import { listWorkerNames } from './listWorkerNames';
+import {
+  assertNumberAvailable,
+  createWorkerNumberGenerator,
+} from '../../domain/workers/workerNumbers';
 
 /** Without `number`, the worker gets the next unused one. */
 type NewWorker = WorkerDetailsInput & RateChange & { number?: number };
@@ -22,7 +25,7 @@ export function createWorkers(
 ): Promise<Worker[]> {
   return runTransaction(context, async (context) => {
     const { currency } = await getSettings(context);
-    const numberedWorkers = await listWorkerNumbers(context);
+    const numberedWorkers = await listWorkerNames(context);
     const generateNumber = createWorkerNumberGenerator(
       [...numberedWorkers, ...input.workers].flatMap(({ number }) => number ?? []),
     );

@@ -1,12 +1,12 @@
 import { replaceRateHistories } from './editRateHistories';
 import { findWorkerWithRecords } from './findWorkerWithRecords';
 import { listRates } from './listRates';
-import { listWorkerNumbers } from './workerNumbers';
 import type { Rate, Worker } from '../../domain/records';
 import { ValidationError } from '../../domain/ValidationError';
-import { createWorkerNumberGenerator } from '../../domain/workers/workerRules';
 import { insertRows } from '../insertRows';
 import { type DatabaseContext, runTransaction } from '../transaction';
+import { listWorkerNames } from './listWorkerNames';
+import { createWorkerNumberGenerator } from '../../domain/workers/workerNumbers';
 
 type DeletedWorkers = { workers: Worker[]; rates: Rate[] };
 
@@ -40,7 +40,7 @@ export function undoDeleteWorkers(
   { workers, rates }: DeletedWorkers,
 ): Promise<void> {
   return runTransaction(context, async (context) => {
-    const usedNumbers = (await listWorkerNumbers(context)).map(({ number }) => number);
+    const usedNumbers = (await listWorkerNames(context)).map(({ number }) => number);
     const generateNumber = createWorkerNumberGenerator([
       ...usedNumbers,
       ...workers.map(({ number }) => number),

@@ -1,10 +1,10 @@
-import { listWorkerNumbers } from './workerNumbers';
 import { getToday } from '../../domain/clock';
 import { addDays, type CalendarDate, containsDate } from '../../domain/dates';
 import type { Period } from '../../domain/records';
-import { createWorkerNumberGenerator } from '../../domain/workers/workerRules';
 import { getNearestPeriod } from '../periods/findPeriod';
 import { type DatabaseContext, runTransaction } from '../transaction';
+import { listWorkerNames } from './listWorkerNames';
+import { createWorkerNumberGenerator } from '../../domain/workers/workerNumbers';
 
 export type NewWorkerDefaults = {
   number: number;
@@ -47,7 +47,7 @@ export function getNewWorkerDefaults(context: DatabaseContext): Promise<NewWorke
     context,
     async (context) => {
       const period = await getNearestPeriod(context, getToday(context.clock));
-      const workers = await listWorkerNumbers(context);
+      const workers = await listWorkerNames(context);
       const generateNumber = createWorkerNumberGenerator(workers.map(({ number }) => number));
       const firstOpenDate = await getFirstOpenDate(context, period);
       return {

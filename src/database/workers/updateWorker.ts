@@ -1,6 +1,5 @@
 import { assertWorkersEditable } from './assertWorkersEditable';
 import { editRateHistories } from './editRateHistories';
-import { assertNumberAvailable, listWorkerNumbers } from './workerNumbers';
 import { getToday } from '../../domain/clock';
 import type { CalendarDate } from '../../domain/dates';
 import { setEmploymentStart } from '../../domain/workers/employmentEdits';
@@ -12,6 +11,8 @@ import {
 } from '../../domain/workers/workerRules';
 import { getSettings } from '../settings/getSettings';
 import { type DatabaseContext, runTransaction } from '../transaction';
+import { listWorkerNames } from './listWorkerNames';
+import { assertNumberAvailable } from '../../domain/workers/workerNumbers';
 
 type WorkerUpdate = Required<WorkerDetailsInput> & {
   workerId: string;
@@ -26,7 +27,7 @@ export function updateWorker(context: DatabaseContext, input: WorkerUpdate): Pro
   return runTransaction(context, async (context) => {
     await assertWorkersEditable(context, [workerId]);
     const { currency } = await getSettings(context);
-    const otherWorkers = (await listWorkerNumbers(context)).filter(({ id }) => id !== workerId);
+    const otherWorkers = (await listWorkerNames(context)).filter(({ id }) => id !== workerId);
     assertNumberAvailable(number, otherWorkers);
     await context.database
       .updateTable('worker')

@@ -1,4 +1,4 @@
-import { addDays, type CalendarDate, getWeekday } from '../dates';
+import { addDays, type CalendarDate, getWeekday, TENTHS_PER_DAY } from '../dates';
 import { assertInRange, type NumberRule } from '../numbers/numberRules';
 import type { Absence } from '../records';
 
@@ -9,8 +9,6 @@ type AbsenceCalendar = {
   /** The stored days of the absence being edited. */
   previousDays?: readonly AbsenceDay[];
 };
-
-export const TENTHS_PER_DAY = 10;
 
 export const ABSENCE_DAYS_RULE: NumberRule = {
   decimals: 1,

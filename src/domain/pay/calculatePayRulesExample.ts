@@ -1,7 +1,7 @@
 import { calculatePayLine } from './calculatePayLine';
 import { getOvertimeMinutes } from './overtime';
-import type { PayInput } from './payInput';
-import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '../dates';
+import { createPreviewInput, type PayInput } from './payInput';
+import { MINUTES_PER_DAY, MINUTES_PER_HOUR, TENTHS_PER_DAY } from '../dates';
 import type { Money } from '../money';
 import { createOpenPeriod } from '../periods/createOpenPeriod';
 import type { PayType } from '../records';
@@ -23,20 +23,13 @@ type PayRulesExample = {
 };
 
 function createExampleInput(rules: PayRules, payType: PayType, baseRate: Money): PayInput {
-  return {
-    workerId: '',
-    period: createOpenPeriod('', EXAMPLE_MONTH, {
-      ...rules,
-      periodType: 'monthly',
-      periodStartDay: 1,
-      periodAnchorDate: EXAMPLE_MONTH.startDate,
-    }),
-    rates: [{ id: '', workerId: '', payType, baseRate, ...EXAMPLE_MONTH }],
-    shifts: [],
-    piecework: [],
-    adjustments: [],
-    absences: [],
-  };
+  const period = createOpenPeriod('', EXAMPLE_MONTH, {
+    ...rules,
+    periodType: 'monthly',
+    periodStartDay: 1,
+    periodAnchorDate: EXAMPLE_MONTH.startDate,
+  });
+  return createPreviewInput(period, { payType, baseRate, ...EXAMPLE_MONTH });
 }
 
 /** Applies `rules` to an hourly worker's long day and to a salaried worker's day of absence. */
@@ -52,7 +45,7 @@ export function calculatePayRulesExample(rules: PayRules): PayRulesExample {
   });
   const { absenceDeduction } = calculatePayLine({
     ...createExampleInput(rules, 'monthly', EXAMPLE_SALARY),
-    absences: [{ date, kind: 'unexcused', dayTenths: 10 }],
+    absences: [{ date, kind: 'unexcused', dayTenths: TENTHS_PER_DAY }],
   });
   const overtimeMinutes = getOvertimeMinutes(workedMinutes, 'hourly', rules);
   return { workedMinutes, overtimeMinutes, dayPay, absenceDeduction };

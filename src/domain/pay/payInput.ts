@@ -19,3 +19,16 @@ export type PayInput = {
   >[];
   absences: readonly Pick<Absence, 'date' | 'kind' | 'dayTenths'>[];
 };
+
+/** Returns the input of an unsaved worker who has one `rate` and no entries. */
+export function createPreviewInput(period: Period, rate: Omit<Rate, 'id' | 'workerId'>): PayInput {
+  return {
+    workerId: '',
+    period,
+    rates: [{ ...rate, id: '', workerId: '' }],
+    shifts: [],
+    piecework: [],
+    adjustments: [],
+    absences: [],
+  };
+}

@@ -3,7 +3,7 @@ import type { NumberRule } from '../numbers/numberRules';
 import type { PieceEntry, WorkType } from '../records';
 import { ValidationError } from '../ValidationError';
 
-const THOUSANDTHS_PER_UNIT = 1000;
+export const THOUSANDTHS_PER_UNIT = 1000;
 
 export const QUANTITY_RULE: NumberRule = {
   decimals: 3,

@@ -1,19 +1,18 @@
 import type { Money } from '../money';
 import { calculatePayLine } from '../pay/calculatePayLine';
 import type { Period, Rate } from '../records';
+import { createPreviewInput } from '../pay/payInput';
 
 /** Returns what a monthly `baseRate` from `startDate` pays in `period`. */
 export function previewSalary(
   period: Period,
   { baseRate, startDate }: Pick<Rate, 'baseRate' | 'startDate'>,
 ): Money {
-  return calculatePayLine({
-    workerId: '',
-    period,
-    rates: [{ id: '', workerId: '', payType: 'monthly', baseRate, startDate, endDate: null }],
-    shifts: [],
-    piecework: [],
-    adjustments: [],
-    absences: [],
-  }).base;
+  const input = createPreviewInput(period, {
+    payType: 'monthly',
+    baseRate,
+    startDate,
+    endDate: null,
+  });
+  return calculatePayLine(input).base;
 }

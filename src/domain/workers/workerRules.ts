@@ -1,5 +1,5 @@
 import type { Currency } from '../money';
-import { assertInRange, getPriceRule, type NumberRule } from '../numbers/numberRules';
+import { assertInRange, getPriceRule } from '../numbers/numberRules';
 import type { Worker } from '../records';
 import {
   MAX_NAME_LENGTH,
@@ -8,8 +8,6 @@ import {
   parseRequiredText,
 } from '../textRules';
 import type { RateTerms } from './rateHistory';
-
-export const WORKER_NUMBER_RULE: NumberRule = { decimals: 0, minimum: 1, maximum: 99_999 };
 
 export type WorkerDetailsInput = { name: string; role?: string | null; phoneNote?: string | null };
 
@@ -36,20 +34,4 @@ export function parseRateTerms({ payType, baseRate }: RateTerms, currency: Curre
   }
   assertInRange(baseRate, getPriceRule(currency));
   return { payType, baseRate };
-}
-
-/** Each call of the result returns the next unused number after the highest, wrapping to 1. */
-export function createWorkerNumberGenerator(usedNumbers: readonly number[]): () => number {
-  const takenNumbers = new Set(usedNumbers);
-  let number = usedNumbers.reduce((highest, used) => Math.max(highest, used), 0);
-  return () => {
-    if (takenNumbers.size >= WORKER_NUMBER_RULE.maximum) {
-      throw new RangeError(`all ${WORKER_NUMBER_RULE.maximum} worker numbers are in use`);
-    }
-    do {
-      number = (number % WORKER_NUMBER_RULE.maximum) + 1;
-    } while (takenNumbers.has(number));
-    takenNumbers.add(number);
-    return number;
-  };
 }

@@ -1,7 +1,7 @@
 import { msg, plural } from '@lingui/core/macro';
 import { match } from 'ts-pattern';
 
-import { MINUTES_PER_HOUR } from '../../domain/dates';
+import { MINUTES_PER_HOUR, TENTHS_PER_DAY } from '../../domain/dates';
 import { multiplyAndRound } from '../../domain/money';
 import type { PayslipRow } from '../../domain/pay/payLine';
 import { getSignedAmount } from '../../domain/pay/payTotals';
@@ -9,6 +9,7 @@ import type { Formatter } from '../../i18n/createFormatter';
 import { joinDetails } from '../../i18n/joinDetails';
 import { ADJUSTMENT_KIND_LABELS } from '../../i18n/labels';
 import { CARRIED_DEBT_LABEL, PAY_COLUMN_LABELS } from '../../i18n/payLabels';
+import { THOUSANDTHS_PER_UNIT } from '../../domain/piecework/pieceAmount';
 
 /** `detail` is the arithmetic behind `amount`, or the date and reason of an adjustment. */
 export type RowDescription = { title: string; detail: string; amount: string };
@@ -31,7 +32,7 @@ function describeSalary(row: RowOfKind<'salary'>, formatter: Formatter): string 
     formatDateRange(row),
     row.dayCount === row.monthDayCount
       ? i18n._(msg`Full month`)
-      : `${formatDays(row.dayCount * 10)} × ${formatMoney(row.rate)} ÷ ${row.monthDayCount}`,
+      : `${formatDays(row.dayCount * TENTHS_PER_DAY)} × ${formatMoney(row.rate)} ÷ ${row.monthDayCount}`,
   );
 }
 
@@ -40,7 +41,7 @@ function describePiecework(row: RowOfKind<'piecework'>, formatter: Formatter): s
   const { quantityThousandths, unit, unitPrice, entryCount, amount } = row;
   return joinDetails(
     `${formatQuantity(quantityThousandths, unit)} × ${formatMoney(unitPrice)}`,
-    multiplyAndRound([quantityThousandths, unitPrice], 1000) !== amount &&
+    multiplyAndRound([quantityThousandths, unitPrice], THOUSANDTHS_PER_UNIT) !== amount &&
       i18n._(
         msg`${plural(entryCount, { one: 'Sum of # rounded entry', other: 'Sum of # rounded entries' })}`,
       ),
@@ -70,7 +71,7 @@ export function describePayslipRow(row: PayslipRow, formatter: Formatter): RowDe
     }))
     .with({ kind: 'workedDays' }, ({ dayCount, rate }) => ({
       title: i18n._(msg`Days worked`),
-      detail: `${formatDays(dayCount * 10)} × ${formatMoney(rate)}`,
+      detail: `${formatDays(dayCount * TENTHS_PER_DAY)} × ${formatMoney(rate)}`,
     }))
     .with({ kind: 'salary' }, (row) => ({
       title: i18n._(msg`Salary`),

@@ -6,8 +6,10 @@ import {
   getUtcMidnight,
   MINUTES_PER_DAY,
   MINUTES_PER_HOUR,
+  TENTHS_PER_DAY,
 } from '../../domain/dates';
 import { type Currency, sumBy } from '../../domain/money';
+import { THOUSANDTHS_PER_UNIT } from '../../domain/piecework/pieceAmount';
 
 /** Converts a stored integer to a cell: `value / divisor`, displayed with the Excel `format`. */
 type NumberScale = { divisor: number; format: string; unit?: string };
@@ -26,8 +28,8 @@ export const SCALES = {
   // Hours are not rounded, so that their sum equals the sum of the minutes.
   hours: { divisor: MINUTES_PER_HOUR, format: '#,##0.00' },
   timeOfDay: { divisor: MINUTES_PER_DAY, format: 'hh:mm' },
-  days: { divisor: 10, format: '0.0' },
-  quantity: { divisor: 1000, format: '#,##0.0##' },
+  days: { divisor: TENTHS_PER_DAY, format: '0.0' },
+  quantity: { divisor: THOUSANDTHS_PER_UNIT, format: '#,##0.0##' },
 } satisfies Record<string, NumberScale>;
 
 export const DATE_FORMAT = 'yyyy-mm-dd';

@@ -9,6 +9,7 @@ import { sumBy } from '../../domain/money';
 import type { PayrollRecords } from '../../domain/pay/payrollRecords';
 import type { Formatter } from '../../i18n/createFormatter';
 import { ABSENCE_MARKS, PIECEWORK_MARK } from '../../i18n/labels';
+import { TENTHS_PER_DAY } from '../../domain/dates';
 
 function createDayCell(
   cell: TimeSheetCell | undefined,
@@ -18,7 +19,7 @@ function createDayCell(
     const { kind, dayTenths } = cell.absence;
     const mark = i18n._(ABSENCE_MARKS[kind]);
     return {
-      value: dayTenths < 10 ? `${mark} ${formatDecimal(dayTenths, 1)}` : mark,
+      value: dayTenths < TENTHS_PER_DAY ? `${mark} ${formatDecimal(dayTenths, 1)}` : mark,
       align: 'right',
     };
   }

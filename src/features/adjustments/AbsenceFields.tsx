@@ -8,7 +8,6 @@ import {
   ABSENCE_DAYS_RULE,
   type AbsenceDay,
   expandAbsence,
-  TENTHS_PER_DAY,
 } from '../../domain/absences/expandAbsence';
 import { listAbsenceRanges } from '../../domain/absences/listAbsenceRanges';
 import { tryParse } from '../../domain/parsing';
@@ -23,6 +22,7 @@ import { TextField } from '../../ui/form/TextField';
 import { useNumberInput } from '../../ui/form/useNumberInput';
 import type { ParsedForm } from '../../ui/form/useParsedForm';
 import { useSettings } from '../shared/SettingsProvider';
+import { TENTHS_PER_DAY } from '../../domain/dates';
 
 type AbsenceFieldsProps = {
   form: ParsedForm<AdjustmentFormValues>;

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 
 import type { BackupTaskState } from './useBackupTask';
-import { ValidationError } from '../../domain/ValidationError';
-import { describeIssue } from '../../i18n/errors/describeError';
+import { describeError } from '../../i18n/errors/describeError';
 import { useFormatter } from '../../i18n/FormatterProvider';
 import { Banner } from '../../ui/Banner';
 import { Button, type ButtonProps } from '../../ui/Button';
@@ -28,14 +27,7 @@ export function BackupActionButton({
   return (
     <>
       {state.status === 'failed' && (
-        <Banner
-          tone="danger"
-          message={
-            state.error instanceof ValidationError
-              ? describeIssue(state.error.issue, formatter)
-              : failureMessage
-          }
-        />
+        <Banner tone="danger" message={describeError(state.error, formatter, failureMessage)} />
       )}
       {isRunning && <ProgressBar label={progressLabel} fraction={state.fraction} />}
       <Button {...buttonProps} label={isRunning ? progressLabel : label} isBusy={isRunning} />

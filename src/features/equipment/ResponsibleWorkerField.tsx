@@ -11,6 +11,7 @@ import { Sheet } from '../../ui/sheet/Sheet';
 import { Text } from '../../ui/Text';
 import { useWorkerDirectory } from '../shared/useWorkerDirectory';
 import { WorkerPicker } from '../shared/WorkerPicker';
+import { listSelectableWorkers } from '../../domain/workers/selectableWorkers';
 
 type ResponsibleWorkerFieldProps = {
   field: FieldBinding<string | null>;
@@ -27,7 +28,7 @@ export function ResponsibleWorkerField({
 }: ResponsibleWorkerFieldProps): ReactNode {
   const { t } = useLingui();
   const { sortedWorkers } = useWorkerDirectory(workers);
-  const activeWorkers = sortedWorkers.filter(({ archivedAt }) => archivedAt === null);
+  const activeWorkers = listSelectableWorkers(sortedWorkers);
   const label = t`Responsible worker`;
   const options = [...extraOptions, { value: null, label: t`Nobody responsible` }];
   const selection =

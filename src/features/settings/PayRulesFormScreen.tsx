@@ -8,8 +8,6 @@ import { useSettingsForm } from './useSettingsForm';
 import { countEarlierOpenPeriods, updatePayRules } from '../../database/settings/updatePayRules';
 import { tryParse } from '../../domain/parsing';
 import {
-  convertHundredthsToMinutes,
-  convertMinutesToHundredths,
   OVERTIME_HOURS_RULE,
   OVERTIME_MULTIPLIER_RULE,
   WORKDAYS_PER_MONTH_RULE,
@@ -26,6 +24,7 @@ import { QueryFallback } from '../shared/QueryFallback';
 import { useSettings } from '../shared/SettingsProvider';
 import { useDatabaseMutation } from '../shared/useDatabaseMutation';
 import { useDatabaseQuery } from '../shared/useDatabaseQuery';
+import { convertHundredthsToMinutes, convertMinutesToHundredths } from '../../domain/hours';
 
 export function PayRulesFormScreen(): ReactNode {
   const { t } = useLingui();

@@ -4,7 +4,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 
 import { previewPeriodSchedule } from '../../database/periods/changePeriodSchedule';
-import { addDays, containsDate, countDays } from '../../domain/dates';
+import { addDays, containsDate, countDays, TENTHS_PER_DAY } from '../../domain/dates';
 import { getScheduledRange } from '../../domain/periods/schedule';
 import type { PeriodSchedule } from '../../domain/settings';
 import { useFormatter } from '../../i18n/FormatterProvider';
@@ -54,7 +54,7 @@ export function PeriodSchedulePreview({ schedule }: { schedule: PeriodSchedule }
               key={range.startDate}
               title={formatPeriod(range)}
               subtitle={joinDetails(
-                formatDays(countDays(range) * 10),
+                formatDays(countDays(range) * TENTHS_PER_DAY),
                 range.isShort && t`Short period`,
               )}
               subtitleColor={range.isShort ? 'warning' : undefined}

@@ -38,7 +38,7 @@ export function useFeedback(): Feedback {
       const retryAction = { label: t`Retry`, onPress: () => runAction(operation, failureMessage) };
       playHaptic('error');
       setToast({
-        message: (canRetry && failureMessage) || describeError(error, formatter),
+        message: describeError(error, formatter, failureMessage),
         isError: true,
         action: canRetry ? retryAction : undefined,
       });

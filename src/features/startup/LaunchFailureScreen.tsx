@@ -3,8 +3,7 @@ import Database from 'lucide-react-native/icons/database';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { type ReactNode, useState } from 'react';
 
-import { ValidationError } from '../../domain/ValidationError';
-import { describeError, describeIssue } from '../../i18n/errors/describeError';
+import { describeError } from '../../i18n/errors/describeError';
 import { useFormatter } from '../../i18n/FormatterProvider';
 import { useServices } from '../../services/ServicesContext';
 import { applyRestore } from '../../storage/backup/applyRestore';
@@ -57,11 +56,11 @@ export function LaunchFailureScreen({ error, onRetry }: LaunchFailureScreenProps
         icon={Database}
         tone="danger"
         title={t`Could not open your records`}
-        message={
-          error instanceof ValidationError
-            ? describeIssue(error.issue, formatter)
-            : t`Free up some storage on this phone and try again. Do not uninstall the app: that would delete your records.`
-        }
+        message={describeError(
+          error,
+          formatter,
+          t`Free up some storage on this phone and try again. Do not uninstall the app: that would delete your records.`,
+        )}
         action={{ label: t`Retry`, icon: RotateCw, onPress: onRetry }}
         secondaryAction={{ label: t`Restore a backup`, onPress: restoreBackup }}
       />

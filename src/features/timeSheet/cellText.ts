@@ -1,16 +1,15 @@
 import { msg } from '@lingui/core/macro';
 
-import { MINUTES_PER_HOUR } from '../../domain/dates';
 import type { TimeSheetCell } from '../../domain/entries/buildTimeSheet';
-import { multiplyAndRound } from '../../domain/money';
 import type { Formatter } from '../../i18n/createFormatter';
 import { ABSENCE_KIND_LABELS, ABSENCE_MARKS, PIECEWORK_MARK } from '../../i18n/labels';
+import { convertMinutesToHundredths } from '../../domain/hours';
 
 const HALF_DAY_TENTHS = 5;
 
 /** "8", "9.5", "7.67" */
 export function formatShortHours(minutes: number, { formatDecimal }: Formatter): string {
-  return formatDecimal(multiplyAndRound([minutes, 100], MINUTES_PER_HOUR), 2);
+  return formatDecimal(convertMinutesToHundredths(minutes), 2);
 }
 
 /** Returns the letter that a cell shows instead of hours, if any. */

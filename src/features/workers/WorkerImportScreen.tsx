@@ -4,13 +4,13 @@ import type { ReactNode } from 'react';
 import { type WorkerImportData, WorkerImportForm } from './WorkerImportForm';
 import type { DatabaseContext } from '../../database/transaction';
 import { getNewWorkerDefaults } from '../../database/workers/getNewWorkerDefaults';
-import { listWorkerNumbers } from '../../database/workers/workerNumbers';
 import { QueryFallback } from '../shared/QueryFallback';
 import { useDatabaseQuery } from '../shared/useDatabaseQuery';
+import { listWorkerNames } from '../../database/workers/listWorkerNames';
 
 async function loadWorkerImport(context: DatabaseContext): Promise<WorkerImportData> {
   return {
-    existingNames: (await listWorkerNumbers(context)).map(({ name }) => name),
+    existingNames: (await listWorkerNames(context)).map(({ name }) => name),
     defaults: await getNewWorkerDefaults(context),
   };
 }

@@ -1,4 +1,3 @@
-import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 
 import { ValidationError, type ValidationIssue } from '../../domain/ValidationError';
@@ -7,7 +6,7 @@ import { BACKUP_MESSAGES } from './backupMessages';
 import { ENTRY_MESSAGES } from './entryMessages';
 import { EQUIPMENT_MESSAGES } from './equipmentMessages';
 import { FIELD_MESSAGES } from './fieldMessages';
-import type { IssueMessages } from './issueMessages';
+import { formatIssueMessage, type IssueMessages } from './issueMessages';
 import { PAYROLL_MESSAGES } from './payrollMessages';
 import { PERIOD_MESSAGES } from './periodMessages';
 import { SETTINGS_MESSAGES } from './settingsMessages';
@@ -24,17 +23,15 @@ const MESSAGES: IssueMessages<ValidationIssue> = {
   ...WORKER_MESSAGES,
 };
 
-type MessageFactory = (issue: ValidationIssue, formatter: Formatter) => MessageDescriptor;
-
 export function describeIssue(issue: ValidationIssue, formatter: Formatter): string {
-  // TypeScript cannot correlate issue.code with the parameter type of the selected function.
-  const createMessage = MESSAGES[issue.code] as MessageFactory;
-  return formatter.i18n._(createMessage(issue, formatter));
+  return formatIssueMessage(MESSAGES, issue, formatter);
 }
 
-/** Returns the user's text for a failed write. */
-export function describeError(error: unknown, formatter: Formatter): string {
-  return error instanceof ValidationError
-    ? describeIssue(error.issue, formatter)
-    : formatter.i18n._(msg`Could not save — storage full or busy`);
+/** Returns the user's text for `error`. `failureMessage` applies to all but a ValidationError. */
+export function describeError(
+  error: unknown,
+  formatter: Formatter,
+  failureMessage = formatter.i18n._(msg`Could not save — storage full or busy`),
+): string {
+  return error instanceof ValidationError ? describeIssue(error.issue, formatter) : failureMessage;
 }

@@ -1,9 +1,7 @@
-import type { MessageDescriptor } from '@lingui/core';
 import { msg, plural } from '@lingui/core/macro';
 
-import type { IssueMessages } from './issueMessages';
+import { formatIssueMessage, type IssueMessages } from './issueMessages';
 import type { EntryIssue, WorkerEntryIssue } from '../../domain/issues/entryIssue';
-import type { Formatter } from '../createFormatter';
 
 const WORKER_ENTRY_MESSAGES: IssueMessages<WorkerEntryIssue> = {
   longShift({ workedMinutes }, { formatHours }) {
@@ -46,20 +44,11 @@ const WORKER_ENTRY_MESSAGES: IssueMessages<WorkerEntryIssue> = {
   },
 };
 
-function describeWorkerIssue(issue: WorkerEntryIssue, formatter: Formatter): string {
-  // TypeScript cannot correlate issue.code with the parameter type of the selected function.
-  const createMessage = WORKER_ENTRY_MESSAGES[issue.code] as (
-    issue: WorkerEntryIssue,
-    formatter: Formatter,
-  ) => MessageDescriptor;
-  return formatter.i18n._(createMessage(issue, formatter));
-}
-
 export const ENTRY_MESSAGES: IssueMessages<EntryIssue> = {
   ...WORKER_ENTRY_MESSAGES,
   workerConflicts({ conflicts }, formatter) {
     const [{ workerName, issue }] = conflicts;
-    const reason = describeWorkerIssue(issue, formatter);
+    const reason = formatIssueMessage(WORKER_ENTRY_MESSAGES, issue, formatter);
     const workerCount = new Set(conflicts.map(({ workerId }) => workerId)).size;
     return workerCount === 1
       ? msg`${workerName}: ${reason}`

@@ -9,3 +9,12 @@ export type IssueMessages<Issue extends { code: string }> = {
     formatter: Formatter,
   ) => MessageDescriptor;
 };
+
+export function formatIssueMessage<Issue extends { code: string }>(
+  messages: IssueMessages<NoInfer<Issue>>,
+  issue: Issue,
+  formatter: Formatter,
+): string {
+  const code: Issue['code'] = issue.code;
+  return formatter.i18n._(messages[code](issue, formatter));
+}
