@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { type AddressInfo, createServer } from 'node:net';
 import { setTimeout } from 'node:timers/promises';
 
-export type PreviewServer = { url: string; stop: () => void };
+type PreviewServer = { url: string; stop: () => void };
 
 const BUNDLE_PATH = '/dev/index.bundle?platform=web&dev=true&lazy=true';
 const STARTUP_ATTEMPT_COUNT = 240;

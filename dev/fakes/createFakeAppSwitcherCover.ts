@@ -1,7 +1,7 @@
 import type { FaultInjector } from './createFaultInjector';
 import type { AppSwitcherCover } from '../../src/services/deviceServices';
 
-export type FakeAppSwitcherCover = AppSwitcherCover & { isEnabled: boolean };
+type FakeAppSwitcherCover = AppSwitcherCover & { isEnabled: boolean };
 
 export function createFakeAppSwitcherCover(faults: FaultInjector): FakeAppSwitcherCover {
   const cover: FakeAppSwitcherCover = {

@@ -1,7 +1,7 @@
 import type { FaultInjector } from './createFaultInjector';
 import type { CrashReporter } from '../../src/services/crashReporter';
 
-export type FakeCrashReporter = CrashReporter & {
+type FakeCrashReporter = CrashReporter & {
   isStarted: boolean;
   queuedErrors: unknown[];
   screenNames: string[];

@@ -1,7 +1,7 @@
 import type { FaultInjector } from './createFaultInjector';
 import type { FilePicker, FileService } from '../../src/services/files';
 
-export type FakeFilePicker = FilePicker & {
+type FakeFilePicker = FilePicker & {
   /** The content of the file that the user selects. Null cancels the picker. */
   selectedBytes: Uint8Array | null;
   openCount: number;

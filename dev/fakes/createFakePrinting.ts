@@ -4,7 +4,7 @@ import type { FaultInjector } from './createFaultInjector';
 import type { FileService } from '../../src/services/files';
 import type { PrintingService } from '../../src/services/printing';
 
-export type FakePrinting = PrintingService & { printedHtml: string[] };
+type FakePrinting = PrintingService & { printedHtml: string[] };
 
 /** The written file holds the HTML source in place of a PDF. */
 export function createFakePrinting(faults: FaultInjector, files: FileService): FakePrinting {

@@ -1,7 +1,7 @@
 import type { FaultInjector } from './createFaultInjector';
 import type { SystemSettings } from '../../src/services/deviceServices';
 
-export type FakeSystemSettings = SystemSettings & { openCount: number };
+type FakeSystemSettings = SystemSettings & { openCount: number };
 
 export function createFakeSystemSettings(faults: FaultInjector): FakeSystemSettings {
   const systemSettings: FakeSystemSettings = {

@@ -2,7 +2,7 @@ import type { Page } from 'playwright-core';
 
 import { PHONE_SIZE } from '../automation/launchPreview';
 
-export type Variant = {
+type Variant = {
   colorScheme?: 'light' | 'dark';
   size?: typeof PHONE_SIZE;
   language?: string;

@@ -1,4 +1,4 @@
-export type DialogAction<Value> = { label: string; value: Value; isDestructive?: boolean };
+type DialogAction<Value> = { label: string; value: Value; isDestructive?: boolean };
 
 export type DialogOptions<Value> = {
   title: string;

@@ -12,7 +12,7 @@ import { BALANCE_LABELS } from '../../i18n/payLabels';
 export type SectionDescription = { title: string; total: string; rows: RowDescription[] };
 
 /** The texts that the screen, the shared text and the PDF of a payslip have in common. */
-export type PayslipDescription = {
+type PayslipDescription = {
   /** "#2 · Mason" */
   workerDetails: string;
   /** Earnings and deductions, where they have rows. */

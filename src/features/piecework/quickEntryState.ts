@@ -16,7 +16,7 @@ export type Selection = {
   date: CalendarDate | null;
 };
 
-export type QuickEntryDraft = { selection: Selection; quantityText: string };
+type QuickEntryDraft = { selection: Selection; quantityText: string };
 
 /** A complete draft, captured when Add was pressed. */
 export type Submission = {

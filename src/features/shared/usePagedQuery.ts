@@ -6,7 +6,6 @@ import type { PeriodCursor, PeriodPage } from '../../database/payroll/periodPage
 import { type DatabaseContext, runTransaction } from '../../database/transaction';
 
 type PagedQuery<Item> = DatabaseQuery<Item[]> & {
-  hasNextPage: boolean;
   /** Pass to GroupedList's `onEndReached`. Does nothing after the last page. */
   loadNextPage: () => void;
 };
@@ -49,5 +48,5 @@ export function usePagedQuery<Input extends object, Item>(
     isRefetchError: result.isRefetchError || isFetchNextPageError,
     refetch: isFetchNextPageError ? result.fetchNextPage : result.refetch,
   });
-  return { ...query, hasNextPage, loadNextPage };
+  return { ...query, loadNextPage };
 }

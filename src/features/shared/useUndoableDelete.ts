@@ -5,7 +5,7 @@ import { useDatabaseMutation } from './useDatabaseMutation';
 import { useFeedback } from './useFeedback';
 import type { DatabaseContext } from '../../database/transaction';
 
-export type Deletion<Input, Deleted> = {
+type Deletion<Input, Deleted> = {
   deleteRecord: (context: DatabaseContext, input: Input) => Promise<Deleted>;
   restoreRecord: (context: DatabaseContext, deleted: NoInfer<Deleted>) => Promise<unknown>;
   message: MessageDescriptor;
