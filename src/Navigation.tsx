@@ -48,7 +48,7 @@ import { WorkerArchiveScreen } from './features/workers/WorkerArchiveScreen';
 import { WorkerDetailScreen } from './features/workers/WorkerDetailScreen';
 import { WorkerFormScreen } from './features/workers/WorkerFormScreen';
 import { WorkerImportScreen } from './features/workers/WorkerImportScreen';
-import { WorkerRestoreScreen } from './features/workers/WorkerRestoreScreen';
+import { WorkerRehireScreen } from './features/workers/WorkerRehireScreen';
 import { WorkersScreen } from './features/workers/WorkersScreen';
 import type { RouteParams } from './routes';
 import { useServices } from './services/ServicesContext';
@@ -100,7 +100,7 @@ export function Navigation(): ReactNode {
         <Stack.Screen name="WorkerForm" component={WorkerFormScreen} />
         <Stack.Screen name="WorkerImport" component={WorkerImportScreen} />
         <Stack.Screen name="WorkerArchive" component={WorkerArchiveScreen} />
-        <Stack.Screen name="WorkerRestore" component={WorkerRestoreScreen} />
+        <Stack.Screen name="WorkerRehire" component={WorkerRehireScreen} />
         <Stack.Screen name="RateHistory" component={RateHistoryScreen} />
         <Stack.Screen name="RateForm" component={RateFormScreen} />
         <Stack.Screen name="ShiftLog" component={ShiftLogScreen} />

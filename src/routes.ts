@@ -14,7 +14,7 @@ export type RouteParams = {
   WorkerForm: { workerId?: string; opensListOnSave?: boolean };
   WorkerImport: undefined;
   WorkerArchive: { workerIds: string[] };
-  WorkerRestore: { workerId: string };
+  WorkerRehire: { workerId: string };
   RateHistory: { workerId: string };
   RateForm: { workerId: string; rateId?: string };
 
@@ -44,7 +44,7 @@ export type RouteParams = {
   PaymentForm: { periodId: string; workerId: string };
   Payslip: { periodId: string; workerId: string };
 
-  Equipment: { workerId?: string; isLocationUnknown?: boolean };
+  Equipment: { workerId?: string; onlyUnknownLocation?: boolean };
   EquipmentDetail: { equipmentId: string };
   EquipmentForm: { equipmentId?: string };
   EquipmentMove: { equipmentIds: string[] };

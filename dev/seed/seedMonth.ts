@@ -5,7 +5,7 @@ import { createAdjustments } from '../../src/database/adjustments/saveAdjustment
 import { payWorkersInFull } from '../../src/database/payments/payWorkersInFull';
 import { closePeriod } from '../../src/database/payroll/closePeriod';
 import { getPeriodPayroll } from '../../src/database/payroll/getPeriodPayroll';
-import { getNearestPeriod } from '../../src/database/periods/findPeriod';
+import { getNearestPeriod } from '../../src/database/periods/getPeriod';
 import {
   addDays,
   addMonths,

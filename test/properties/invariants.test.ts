@@ -144,7 +144,7 @@ describe('after every action', () => {
 });
 
 describe('at any point of a sequence', () => {
-  it('a refused action changes nothing', () =>
+  it('a rejected action changes nothing', () =>
     assertEveryTransition(({ isAccepted, before, after }) => {
       if (!isAccepted) {
         expect(after.tables).toEqual(before.tables);

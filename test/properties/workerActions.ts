@@ -1,11 +1,11 @@
 import {
   archiveWorkers,
-  restoreWorker,
-  undoArchiveWorkers,
+  rehireWorker,
+  revertWorkerArchive,
 } from '../../src/database/workers/archiveWorkers';
 import { correctRate, deleteRate } from '../../src/database/workers/correctRate';
 import { createWorkers } from '../../src/database/workers/createWorkers';
-import { deleteWorkers, undoDeleteWorkers } from '../../src/database/workers/deleteWorkers';
+import { deleteWorkers, restoreWorkers } from '../../src/database/workers/deleteWorkers';
 import { replaceRateHistories } from '../../src/database/workers/editRateHistories';
 import { getWorker } from '../../src/database/workers/getWorker';
 import { updateWorker } from '../../src/database/workers/updateWorker';
@@ -34,7 +34,7 @@ export const WORKER_ACTIONS = {
     // The initial workers stay, so that every step has a worker to select.
     listTargets: ({ tables }) => tables.worker.filter(({ name }) => name === ADDED_WORKER_NAME),
     run: (context, _, { id }) => deleteWorkers(context, { workerIds: [id] }),
-    undo: undoDeleteWorkers,
+    undo: restoreWorkers,
   },
   changeRate: {
     weight: 2,
@@ -64,11 +64,11 @@ export const WORKER_ACTIONS = {
   archiveWorker: {
     run: (context, { workerId, date }) =>
       archiveWorkers(context, { workerIds: [workerId], endDate: date }),
-    undo: undoArchiveWorkers,
+    undo: revertWorkerArchive,
   },
   rehireWorker: {
     weight: 3,
     listTargets: ({ tables }) => tables.worker.filter(({ archivedAt }) => archivedAt !== null),
-    run: (context, { date }, { id }) => restoreWorker(context, { workerId: id, startDate: date }),
+    run: (context, { date }, { id }) => rehireWorker(context, { workerId: id, startDate: date }),
   },
 };

@@ -3,7 +3,7 @@ import { insertAdjustment, insertWorker } from './insertRecords';
 import { closePeriod } from '../../src/database/payroll/closePeriod';
 import { getPayslip } from '../../src/database/payroll/getPayslip';
 import { ensurePeriods } from '../../src/database/periods/ensurePeriods';
-import { getNearestPeriod } from '../../src/database/periods/findPeriod';
+import { getNearestPeriod } from '../../src/database/periods/getPeriod';
 
 /** Creates the period if it is missing. */
 export async function resolvePeriodId(context, date) {

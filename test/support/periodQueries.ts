@@ -1,6 +1,6 @@
 import { closePeriod } from '../../src/database/payroll/closePeriod';
 import { calculatePayLines } from '../../src/database/payroll/payLines';
-import { getNearestPeriod } from '../../src/database/periods/findPeriod';
+import { getNearestPeriod } from '../../src/database/periods/getPeriod';
 
 export function listStoredPeriods({ database }) {
   return database.selectFrom('period').selectAll().orderBy('startDate').execute();

@@ -133,7 +133,7 @@ export const scenes: Scene[] = [
     open: (app) => app.press(...SELECTION_PATH, 'Select all', 'Continue'),
   },
   {
-    name: 'worker-restore',
+    name: 'worker-rehire',
     open: (app) => app.press(...ARCHIVED_DETAIL_PATH, 'More actions', 'Bring back'),
   },
   { name: 'worker-import', isMain: true, data: 'crewOf1', open: (app) => pasteNames(app, 80) },

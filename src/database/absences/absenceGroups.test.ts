@@ -134,13 +134,13 @@ describe('an absence group that starts in a closed period', () => {
     expect(await listDates()).toEqual(['2027-01-29']);
   });
 
-  it('refuses deletion of the closed part', async () => {
+  it('rejects deletion of the closed part', async () => {
     await expect(deleteAbsenceGroup(context, { groupId, startDate: '2027-01-29' })).rejects.toThrow(
       'periodClosed',
     );
   });
 
-  it('refuses an edit once all of it is closed', async () => {
+  it('rejects an edit once all of it is closed', async () => {
     await closePeriodOn(context, '2027-02-01');
 
     await expect(editGroup({ startDate: '2027-03-01' })).rejects.toThrow('periodClosed');

@@ -6,7 +6,7 @@ import { listColumn } from '../../../test/support/listColumn';
 import { revertEntryChanges } from '../entries/revertEntryChanges';
 import { closePeriod } from '../payroll/closePeriod';
 import { calculatePayLines } from '../payroll/payLines';
-import { getNearestPeriod } from '../periods/findPeriod';
+import { getNearestPeriod } from '../periods/getPeriod';
 
 const FIVE_DAYS = { startDate: '2027-01-29', dayTenths: 50, kind: 'leave' };
 
@@ -53,7 +53,7 @@ describe('createAbsences', () => {
   it.each([
     ['absenceOnShiftDate', insertShift],
     ['duplicateAbsence', insertAbsence],
-  ])('refuses the whole entry with %s and names the date', async (code, insertEntry) => {
+  ])('rejects the whole entry with %s and names the date', async (code, insertEntry) => {
     await insertEntry(context, { workerId, date: '2027-02-02' });
 
     await expect(
@@ -74,7 +74,7 @@ describe('createAbsences', () => {
     });
   });
 
-  it('is refused when a later date lies in a closed period', async () => {
+  it('is rejected when a later date lies in a closed period', async () => {
     const { periodId } = await insertShift(context, { workerId, date: '2027-02-15' });
     await closePeriod(context, periodId);
 

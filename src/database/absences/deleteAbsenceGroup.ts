@@ -9,7 +9,7 @@ import { type DatabaseContext, runTransaction } from '../transaction';
 
 /**
  * Deletes the group's days in all open periods and returns the input of `restoreAbsenceGroup`.
- * `startDate` is that of the part on screen: deleting a closed period's part is refused.
+ * `startDate` is that of the part on screen: deleting a closed period's part is rejected.
  */
 export function deleteAbsenceGroup(
   context: DatabaseContext,

@@ -1,5 +1,5 @@
 import { assertConflictsConfirmed, createConflicts } from '../../domain/entries/conflicts';
-import { findArchivedWorkerIssue } from '../../domain/entries/workerRules';
+import { findArchivedWorkerIssue } from '../../domain/entries/employmentRules';
 import type { MoneyAdjustment } from '../../domain/records';
 import { assignPeriod, type Draft } from '../entries/entryRows';
 import { loadWorkersWithRates } from '../entries/loadWorkersWithRates';

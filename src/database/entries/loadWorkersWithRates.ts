@@ -1,5 +1,5 @@
 import { getRequired, groupBy } from '../../domain/collections';
-import type { WorkerWithRates } from '../../domain/entries/workerRules';
+import type { WorkerWithRates } from '../../domain/entries/employmentRules';
 import type { DatabaseContext } from '../transaction';
 import { listRates } from '../workers/listRates';
 import { requireWorkers } from '../workers/requireWorkers';

@@ -1,4 +1,4 @@
-import { deleteEquipment, undoDeleteEquipment } from './deleteEquipment';
+import { deleteEquipment, restoreEquipment } from './deleteEquipment';
 import { getEquipment } from './getEquipment';
 import { moveEquipment } from './moveEquipment';
 import { createTestDatabase } from '../../../test/support/createTestDatabase';
@@ -15,7 +15,7 @@ describe('deleteEquipment', () => {
   });
 });
 
-describe('undoDeleteEquipment', () => {
+describe('restoreEquipment', () => {
   it('restores the item with its history in order', async () => {
     const context = await createTestDatabase();
     const equipmentId = await saveTestEquipment(context);
@@ -23,7 +23,7 @@ describe('undoDeleteEquipment', () => {
     await moveEquipment(context, { equipmentIds: [equipmentId], location: 'Site 3' });
     const item = await getEquipment(context, { equipmentId });
 
-    await undoDeleteEquipment(context, await deleteEquipment(context, { equipmentId }));
+    await restoreEquipment(context, await deleteEquipment(context, { equipmentId }));
 
     expect(await getEquipment(context, { equipmentId })).toEqual(item);
   });
@@ -35,7 +35,7 @@ describe('undoDeleteEquipment', () => {
     });
     await saveTestEquipment(context, { name: 'Drill' });
 
-    await expect(undoDeleteEquipment(context, deleted)).rejects.toMatchObject({
+    await expect(restoreEquipment(context, deleted)).rejects.toMatchObject({
       issue: { code: 'equipmentCodeTaken', equipmentName: 'Drill' },
     });
   });

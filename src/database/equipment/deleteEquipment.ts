@@ -32,7 +32,7 @@ export function deleteEquipment(
   });
 }
 
-export function undoDeleteEquipment(
+export function restoreEquipment(
   context: DatabaseContext,
   { item, moves }: DeletedEquipment,
 ): Promise<void> {

@@ -1,6 +1,6 @@
 import { getEquipment } from './getEquipment';
 import { listEquipment } from './listEquipment';
-import { moveEquipment, undoMoveEquipment } from './moveEquipment';
+import { moveEquipment, revertEquipmentMove } from './moveEquipment';
 import { countStatements } from '../../../test/support/countStatements';
 import { createTestDatabase } from '../../../test/support/createTestDatabase';
 import { insertWorker } from '../../../test/support/insertRecords';
@@ -134,7 +134,7 @@ describe('moveEquipment', () => {
   });
 });
 
-describe('undoMoveEquipment', () => {
+describe('revertEquipmentMove', () => {
   it('restores the item and its earlier history', async () => {
     const context = await createTestDatabase();
     const { id: responsibleWorkerId } = await insertWorker(context);
@@ -148,7 +148,7 @@ describe('undoMoveEquipment', () => {
       status: 'repair',
     });
 
-    await undoMoveEquipment(context, result);
+    await revertEquipmentMove(context, result);
 
     expect(await getEquipment(context, { equipmentId })).toEqual(item);
   });

@@ -70,7 +70,7 @@ export function moveEquipment(context: DatabaseContext, input: MoveInput): Promi
   });
 }
 
-export function undoMoveEquipment(
+export function revertEquipmentMove(
   context: DatabaseContext,
   { previousAssignments, moveIds }: MoveResult,
 ): Promise<void> {

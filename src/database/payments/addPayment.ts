@@ -4,7 +4,7 @@ import type { CalendarDate } from '../../domain/dates';
 import { assertInRange, getAmountRule } from '../../domain/numbers/numberRules';
 import { assertPlausibleDate } from '../../domain/periods/schedule';
 import { ValidationError } from '../../domain/ValidationError';
-import { getNearestPeriod } from '../periods/findPeriod';
+import { getNearestPeriod } from '../periods/getPeriod';
 import { getSettings } from '../settings/getSettings';
 import { type DatabaseContext, runTransaction } from '../transaction';
 

@@ -7,7 +7,7 @@ import { ValidationError } from '../../domain/ValidationError';
 import { insertRows } from '../insertRows';
 import { getFilteredPayroll, type PayrollFilter } from '../payroll/getPeriodPayroll';
 import { ensurePeriods } from '../periods/ensurePeriods';
-import { getNearestPeriod } from '../periods/findPeriod';
+import { getNearestPeriod } from '../periods/getPeriod';
 import { getSettings } from '../settings/getSettings';
 import { type DatabaseContext, runTransaction } from '../transaction';
 

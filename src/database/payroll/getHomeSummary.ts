@@ -13,7 +13,7 @@ import { calculatePayLine } from '../../domain/pay/calculatePayLine';
 import type { PayLine } from '../../domain/pay/payLine';
 import { getCashAdvanceAmount, getEarnedAmount } from '../../domain/pay/payTotals';
 import type { Period } from '../../domain/records';
-import { getNearestPeriod } from '../periods/findPeriod';
+import { getNearestPeriod } from '../periods/getPeriod';
 import { type DatabaseContext, runTransaction } from '../transaction';
 
 /** Every amount but `earnedThroughToday` covers the whole of `period`. */

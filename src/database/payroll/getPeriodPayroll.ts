@@ -1,7 +1,7 @@
 import { listPeriodPayrolls } from './listPeriodPayrolls';
 import type { PayScope } from './payScope';
 import type { PeriodPayroll } from '../../domain/pay/payroll';
-import { getPeriod } from '../periods/findPeriod';
+import { getPeriod } from '../periods/getPeriod';
 import { type DatabaseContext, runTransaction } from '../transaction';
 
 export type PayrollFilter = Pick<PayScope, 'workerIds'> & { periodId: string };

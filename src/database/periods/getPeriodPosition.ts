@@ -1,7 +1,7 @@
 import { addDays, type CalendarDate } from '../../domain/dates';
 import type { Period } from '../../domain/records';
 import type { DatabaseContext } from '../transaction';
-import { getNearestPeriod } from './findPeriod';
+import { getNearestPeriod } from './getPeriod';
 
 export type PeriodPosition = { period: Period; hasPrevious: boolean; hasNext: boolean };
 

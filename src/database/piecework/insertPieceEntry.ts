@@ -1,6 +1,6 @@
 import type { Confirmations } from '../../domain/entries/confirmations';
 import { createConflicts } from '../../domain/entries/conflicts';
-import { findArchivedWorkerIssue, findEmploymentIssue } from '../../domain/entries/workerRules';
+import { findArchivedWorkerIssue, findEmploymentIssue } from '../../domain/entries/employmentRules';
 import type { PieceEntry } from '../../domain/records';
 import { assignPeriod, type Draft } from '../entries/entryRows';
 import { loadWorkersWithRates } from '../entries/loadWorkersWithRates';

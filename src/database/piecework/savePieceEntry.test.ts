@@ -43,13 +43,13 @@ describe('a new piece entry', () => {
     await expect(saveEntry(values)).rejects.toThrow(expectedCode);
   });
 
-  it('is refused for an archived worker', async () => {
+  it('is rejected for an archived worker', async () => {
     const { id: workerId } = await insertWorker(context, { archivedAt: 1 });
 
     await expect(saveEntry({ workerId })).rejects.toThrow('entryForArchivedWorker');
   });
 
-  it('is refused for an archived work type', async () => {
+  it('is rejected for an archived work type', async () => {
     await setWorkTypeArchived(context, { workTypeId: workType.id, isArchived: true });
 
     await expect(saveEntry()).rejects.toThrow('workTypeArchived');

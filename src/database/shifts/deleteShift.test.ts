@@ -45,7 +45,7 @@ describe('restoreShift', () => {
     expect(await getShift(context, shift.id)).toEqual(shift);
   });
 
-  it('is refused after the period was closed', async () => {
+  it('is rejected after the period was closed', async () => {
     const { context, shift } = await createFixture();
     const deletedShift = await deleteShift(context, shift.id);
     await closePeriod(context, shift.periodId);
@@ -53,7 +53,7 @@ describe('restoreShift', () => {
     await expect(restoreShift(context, deletedShift)).rejects.toThrow('periodClosed');
   });
 
-  it('is refused after an overlapping shift was added', async () => {
+  it('is rejected after an overlapping shift was added', async () => {
     const { context, shift } = await createFixture();
     const deletedShift = await deleteShift(context, shift.id);
     await insertShift(context, { workerId: shift.workerId });
@@ -61,7 +61,7 @@ describe('restoreShift', () => {
     await expect(restoreShift(context, deletedShift)).rejects.toThrow('shiftOverlap');
   });
 
-  it('is refused after the worker was deleted', async () => {
+  it('is rejected after the worker was deleted', async () => {
     const { context, shift } = await createFixture();
     const deletedShift = await deleteShift(context, shift.id);
     await context.database.deleteFrom('worker').execute();

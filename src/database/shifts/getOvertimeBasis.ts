@@ -3,7 +3,7 @@ import { sumBy } from '../../domain/money';
 import { findRateOn } from '../../domain/pay/findRateOn';
 import type { OvertimeBasis } from '../../domain/shifts/shiftOvertime';
 import { listRatesInRange } from '../entries/listRatesInRange';
-import { getNearestPeriod } from '../periods/findPeriod';
+import { getNearestPeriod } from '../periods/getPeriod';
 import { getSettings } from '../settings/getSettings';
 import type { DatabaseContext } from '../transaction';
 

@@ -1,7 +1,7 @@
 import { addOvertimeMinutes, type ShiftWithOvertime } from '../../domain/shifts/shiftOvertime';
 import { type EntryFilter, matchEntries } from '../entries/entryFilter';
 import { listRatesInRange } from '../entries/listRatesInRange';
-import { getPeriod } from '../periods/findPeriod';
+import { getPeriod } from '../periods/getPeriod';
 import type { DatabaseContext } from '../transaction';
 
 export async function selectShifts(

@@ -10,7 +10,7 @@ import {
 } from '../../../test/support/insertRecords';
 import { listColumn } from '../../../test/support/listColumn';
 import { closePeriod } from '../payroll/closePeriod';
-import { getPeriod } from '../periods/findPeriod';
+import { getPeriod } from '../periods/getPeriod';
 
 async function createFixture({ timeZone, ...workerValues } = {}) {
   const context = await createTestDatabase({ timeZone });
@@ -75,7 +75,7 @@ describe('a new shift', () => {
     expect(shift.workedMinutes).toBe(1440);
   });
 
-  it('is refused for an overlap before any question is asked', async () => {
+  it('is rejected for an overlap before any question is asked', async () => {
     const { context, workerId, saveTimes } = await createFixture();
     await insertShift(context, { workerId });
 
@@ -133,7 +133,7 @@ describe('a new shift', () => {
     expect(await listColumn(context, 'rate', 'startDate')).toEqual(['2027-01-15']);
   });
 
-  it('is refused between two employments', async () => {
+  it('is rejected between two employments', async () => {
     const { context, workerId, saveTimes } = await createFixture({ endDate: '2027-01-10' });
     await insertRate(context, {
       workerId,
@@ -147,7 +147,7 @@ describe('a new shift', () => {
     });
   });
 
-  it('is refused for an archived worker', async () => {
+  it('is rejected for an archived worker', async () => {
     const { saveTimes } = await createFixture({ archivedAt: 1, endDate: '2027-01-20' });
 
     await expect(saveTimes('08:00-16:00')).rejects.toMatchObject({
@@ -188,7 +188,7 @@ describe('an edited shift', () => {
     expect((await saveTimes('08:00-12:00', { shiftId })).workedMinutes).toBe(240);
   });
 
-  it('stays as it was when the edit is refused', async () => {
+  it('stays as it was when the edit is rejected', async () => {
     const { context, workerId, saveTimes } = await createFixture();
     const shift = await insertShift(context, { workerId });
 

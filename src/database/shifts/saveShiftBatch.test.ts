@@ -126,7 +126,7 @@ describe('undoing a shift batch', () => {
     expect(await listColumn(context, 'rate', 'startDate')).toEqual(['2027-01-20']);
   });
 
-  it('is refused when another shift now needs the moved start date', async () => {
+  it('is rejected when another shift now needs the moved start date', async () => {
     const { context, workerIds, saveBatch } = await createFixture(1, { startDate: '2027-01-20' });
     const changes = await saveBatch({ confirmations: { beforeEmploymentStart: true } });
     await insertShift(context, { workerId: workerIds[0], date: '2027-01-18' });
@@ -134,7 +134,7 @@ describe('undoing a shift batch', () => {
     await expect(revertEntryChanges(context, changes)).rejects.toThrow('employmentExcludesEntry');
   });
 
-  it('is refused after the period was closed', async () => {
+  it('is rejected after the period was closed', async () => {
     const { context, saveBatch } = await createFixture(1);
     const changes = await saveBatch();
     const [periodId] = await listColumn(context, 'shift', 'periodId');

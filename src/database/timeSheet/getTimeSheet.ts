@@ -1,7 +1,7 @@
 import { buildTimeSheet, type TimeSheet } from '../../domain/entries/buildTimeSheet';
 import type { Worker } from '../../domain/records';
 import { listRatesInRange } from '../entries/listRatesInRange';
-import { getPeriod } from '../periods/findPeriod';
+import { getPeriod } from '../periods/getPeriod';
 import { listShifts } from '../shifts/listShifts';
 import { type DatabaseContext, runTransaction } from '../transaction';
 

@@ -68,7 +68,7 @@ describe('setWorkTypeArchived', () => {
 });
 
 describe('deleteWorkType', () => {
-  it('is refused when there are entries', async () => {
+  it('is rejected when there are entries', async () => {
     await insertEntry();
 
     await expect(deleteWorkType(context, workTypeId)).rejects.toThrow('workTypeHasEntries');

@@ -1,4 +1,4 @@
-import { archiveWorkers, restoreWorker, undoArchiveWorkers } from './archiveWorkers';
+import { archiveWorkers, rehireWorker, revertWorkerArchive } from './archiveWorkers';
 import { getWorker } from './getWorker';
 import { listWorkers } from './listWorkers';
 import { countStatements } from '../../../test/support/countStatements';
@@ -90,7 +90,7 @@ describe('archiveWorkers', () => {
   });
 });
 
-describe('undoArchiveWorkers', () => {
+describe('revertWorkerArchive', () => {
   it('restores the worker exactly, with a scheduled raise', async () => {
     const context = await createTestDatabase();
     const { id: workerId } = await insertWorker(context, { endDate: '2027-01-31' });
@@ -103,20 +103,20 @@ describe('undoArchiveWorkers', () => {
     const workers = await listWorkers(context);
     const result = await archiveWorkers(context, { workerIds: [workerId], endDate: '2027-01-10' });
 
-    await undoArchiveWorkers(context, result);
+    await revertWorkerArchive(context, result);
 
     expect(await listWorkers(context)).toEqual(workers);
   });
 });
 
-describe('restoreWorker', () => {
+describe('rehireWorker', () => {
   const ARCHIVED = { payType: 'monthly', baseRate: 310_000, endDate: '2027-01-10', archivedAt: 1 };
 
   it('pays no salary between the last working day and the rehire', async () => {
     const context = await createTestDatabase();
     const { id: workerId } = await insertWorker(context, ARCHIVED);
 
-    await restoreWorker(context, { workerId, startDate: '2027-01-21' });
+    await rehireWorker(context, { workerId, startDate: '2027-01-21' });
 
     expect(await listBasePay(context, workerId)).toEqual([210_000]);
   });
@@ -125,7 +125,7 @@ describe('restoreWorker', () => {
     const context = await createTestDatabase();
     const { id: workerId } = await insertWorker(context, ARCHIVED);
 
-    await restoreWorker(context, { workerId, startDate: '2027-01-21' });
+    await rehireWorker(context, { workerId, startDate: '2027-01-21' });
 
     expect(await listWorkers(context)).toMatchObject([
       { archivedAt: null, startDate: '2027-01-21', endDate: null },
@@ -138,7 +138,7 @@ describe('restoreWorker', () => {
       const context = await createTestDatabase();
       const { id: workerId } = await insertWorker(context, ARCHIVED);
 
-      await restoreWorker(context, { workerId, startDate });
+      await rehireWorker(context, { workerId, startDate });
 
       expect(await listRateRows(context, workerId)).toEqual([['2027-01-01', null, 310_000]]);
     },
@@ -149,7 +149,7 @@ describe('restoreWorker', () => {
     const { id: workerId } = await insertWorker(context, ARCHIVED);
     await closePeriodOn(context, '2027-01-15');
 
-    await expect(restoreWorker(context, { workerId, startDate: null })).rejects.toMatchObject({
+    await expect(rehireWorker(context, { workerId, startDate: null })).rejects.toMatchObject({
       issue: { code: 'closedPayChanged' },
     });
   });
@@ -158,7 +158,7 @@ describe('restoreWorker', () => {
     const context = await createTestDatabase();
     const { id: workerId } = await insertWorker(context, { ...ARCHIVED, anonymizedAt: 2 });
 
-    await expect(restoreWorker(context, { workerId, startDate: null })).rejects.toMatchObject({
+    await expect(rehireWorker(context, { workerId, startDate: null })).rejects.toMatchObject({
       issue: { code: 'workerAnonymized' },
     });
   });

@@ -51,7 +51,7 @@ export function archiveWorkers(
 }
 
 /** Also brings back rate changes that were scheduled for after the last working day. */
-export function undoArchiveWorkers(
+export function revertWorkerArchive(
   context: DatabaseContext,
   { workerIds, previousRates }: ArchiveResult,
 ): Promise<void> {
@@ -63,7 +63,7 @@ export function undoArchiveWorkers(
 }
 
 /** Rehires on the last terms from `startDate`. Null continues the employment without a gap. */
-export function restoreWorker(
+export function rehireWorker(
   context: DatabaseContext,
   { workerId, startDate }: { workerId: string; startDate: CalendarDate | null },
 ): Promise<void> {

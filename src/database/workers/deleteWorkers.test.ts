@@ -1,4 +1,4 @@
-import { deleteWorkers, undoDeleteWorkers } from './deleteWorkers';
+import { deleteWorkers, restoreWorkers } from './deleteWorkers';
 import { getWorker } from './getWorker';
 import { listWorkers } from './listWorkers';
 import { createTestDatabase } from '../../../test/support/createTestDatabase';
@@ -50,7 +50,7 @@ describe('deleteWorkers', () => {
   });
 });
 
-describe('undoDeleteWorkers', () => {
+describe('restoreWorkers', () => {
   it('restores the workers with their rates', async () => {
     const context = await createTestDatabase();
     await insertWorker(context);
@@ -58,7 +58,7 @@ describe('undoDeleteWorkers', () => {
     const workers = await listWorkers(context);
     const deleted = await deleteWorkers(context, { workerIds: workers.map(({ id }) => id) });
 
-    await undoDeleteWorkers(context, deleted);
+    await restoreWorkers(context, deleted);
 
     expect(await listWorkers(context)).toEqual(workers);
   });
@@ -69,7 +69,7 @@ describe('undoDeleteWorkers', () => {
     const deleted = await deleteWorkers(context, { workerIds: [workerId] });
     await insertWorker(context, { number: 1 });
 
-    await undoDeleteWorkers(context, deleted);
+    await restoreWorkers(context, deleted);
 
     expect(await getWorker(context, { workerId })).toMatchObject({ number: 2 });
   });

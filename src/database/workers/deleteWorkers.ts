@@ -35,7 +35,7 @@ export function deleteWorkers(
 }
 
 /** A worker whose number was reused in the meantime gets a new one. */
-export function undoDeleteWorkers(
+export function restoreWorkers(
   context: DatabaseContext,
   { workers, rates }: DeletedWorkers,
 ): Promise<void> {

@@ -1,4 +1,4 @@
-import { archiveWorkers, restoreWorker } from './archiveWorkers';
+import { archiveWorkers, rehireWorker } from './archiveWorkers';
 import { deleteWorkers } from './deleteWorkers';
 import { replaceRateHistories } from './editRateHistories';
 import { listRates } from './listRates';
@@ -19,7 +19,7 @@ describe('replaceRateHistories', () => {
       endDate: '2027-01-10',
     });
     const rates = await listRates(context, [workerId]);
-    await restoreWorker(context, { workerId, startDate: '2027-01-15' });
+    await rehireWorker(context, { workerId, startDate: '2027-01-15' });
 
     await expect(replaceRateHistories(context, rates)).rejects.toThrow('ratesNotRestorable');
   });

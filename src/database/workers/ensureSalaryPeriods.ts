@@ -3,7 +3,7 @@ import { getEarlierDate } from '../../domain/dates';
 import { ValidationError } from '../../domain/ValidationError';
 import type { RateDifference } from '../../domain/workers/rateHistory';
 import { ensurePeriods } from '../periods/ensurePeriods';
-import { getNearestPeriod } from '../periods/findPeriod';
+import { getNearestPeriod } from '../periods/getPeriod';
 import type { DatabaseContext } from '../transaction';
 
 /**

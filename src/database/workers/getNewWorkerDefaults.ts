@@ -1,7 +1,7 @@
 import { getToday } from '../../domain/clock';
 import { addDays, type CalendarDate, containsDate } from '../../domain/dates';
 import type { Period } from '../../domain/records';
-import { getNearestPeriod } from '../periods/findPeriod';
+import { getNearestPeriod } from '../periods/getPeriod';
 import { type DatabaseContext, runTransaction } from '../transaction';
 import { listWorkerNames } from './listWorkerNames';
 import { createWorkerNumberGenerator } from '../../domain/workers/workerNumbers';

@@ -4,7 +4,7 @@ import {
   findEmploymentIssue,
   findStartDateIssue,
   type WorkerWithRates,
-} from './workerRules';
+} from './employmentRules';
 import { groupBy } from '../collections';
 import { getEarlierDate } from '../dates';
 import type { WorkerConflict, WorkerEntryIssue } from '../issues/entryIssue';

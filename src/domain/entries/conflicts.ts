@@ -18,7 +18,7 @@ export function createConflicts(
     .map((issue) => ({ workerId: worker.id, workerName: worker.name, issue }));
 }
 
-/** Refusals come before questions, so the user never confirms a save that fails anyway. */
+/** Rejections come before questions, so the user never confirms a save that fails anyway. */
 export function assertConflictsConfirmed(
   conflicts: readonly WorkerConflict[],
   { confirmations = {}, isBatch = false }: ConflictOptions,

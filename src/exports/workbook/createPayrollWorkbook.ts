@@ -1,6 +1,6 @@
 import { msg } from '@lingui/core/macro';
 
-import { createAttendanceSheet } from './createAttendanceSheet';
+import { createTimeSheetWorksheet } from './createTimeSheetWorksheet';
 import { createAdjustmentSheet, createPieceworkSheet, createShiftSheet } from './entrySheets';
 import { createPaymentSheet, createSummarySheet } from './payrollSheets';
 import { writeWorkbook } from './writeWorkbook';
@@ -15,7 +15,7 @@ export function createPayrollWorkbook(
   const { formatter } = context;
   return writeWorkbook(createDocumentTitle(context, msg`Payroll`, records.range), [
     createSummarySheet(records, formatter),
-    createAttendanceSheet(records, formatter),
+    createTimeSheetWorksheet(records, formatter),
     createShiftSheet(records, formatter),
     createPieceworkSheet(records, formatter),
     createAdjustmentSheet(records, formatter),

@@ -15,7 +15,7 @@ import { SummaryCard } from '../../ui/SummaryCard';
 
 type AmountTotalsProps = { kind: MoneyAdjustmentKind; adjustments: readonly MoneyAdjustment[] };
 
-/** No cash was paid for a carried debt, so it is totalled separately. */
+/** No cash was paid for a carried debt, so it is totaled separately. */
 export function AmountTotals({ kind, adjustments }: AmountTotalsProps): ReactNode {
   const { t } = useLingui();
   const { formatDecimal, formatMoney } = useFormatter();

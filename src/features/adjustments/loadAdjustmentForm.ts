@@ -3,7 +3,7 @@ import {
   getAbsenceGroup,
 } from '../../database/absences/getAbsenceGroup';
 import { getAdjustment } from '../../database/adjustments/getAdjustment';
-import { getPeriod } from '../../database/periods/findPeriod';
+import { getPeriod } from '../../database/periods/getPeriod';
 import type { DatabaseContext } from '../../database/transaction';
 import { listWorkers } from '../../database/workers/listWorkers';
 import type { CalendarDate } from '../../domain/dates';

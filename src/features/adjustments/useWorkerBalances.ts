@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import { getPeriodPayroll } from '../../database/payroll/getPeriodPayroll';
-import { getNearestPeriod } from '../../database/periods/findPeriod';
+import { getNearestPeriod } from '../../database/periods/getPeriod';
 import type { DatabaseContext } from '../../database/transaction';
 import { type CalendarDate, containsDate } from '../../domain/dates';
 import type { Money } from '../../domain/money';

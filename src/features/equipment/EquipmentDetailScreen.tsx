@@ -7,7 +7,7 @@ import type { ReactNode } from 'react';
 
 import { EquipmentOverview } from './EquipmentOverview';
 import { MoveRow } from './MoveRow';
-import { deleteEquipment, undoDeleteEquipment } from '../../database/equipment/deleteEquipment';
+import { deleteEquipment, restoreEquipment } from '../../database/equipment/deleteEquipment';
 import { type EquipmentDetail, getEquipment } from '../../database/equipment/getEquipment';
 import type { DatabaseContext } from '../../database/transaction';
 import { listWorkers } from '../../database/workers/listWorkers';
@@ -32,7 +32,7 @@ import { useWorkerDirectory } from '../shared/useWorkerDirectory';
 
 const EQUIPMENT_DELETION = {
   deleteRecord: deleteEquipment,
-  restoreRecord: undoDeleteEquipment,
+  restoreRecord: restoreEquipment,
   message: msg`Item deleted`,
 };
 

@@ -48,13 +48,12 @@ export function EquipmentScreen({ navigation, route }: RouteProps<'Equipment'>):
       </Screen>
     );
   }
-  const { workerId, isLocationUnknown } = route.params;
   return (
     <EquipmentBrowser
       title={title}
       items={sortedItems}
       workers={sortedWorkers}
-      initialFilter={{ workerId, onlyUnknownLocation: isLocationUnknown }}
+      initialFilter={route.params}
       selection={selection}
       addAction={addAction}
     />

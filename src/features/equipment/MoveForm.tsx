@@ -6,7 +6,7 @@ import { LocationField } from './LocationField';
 import { MovedItemsCard } from './MovedItemsCard';
 import { ResponsibleWorkerField } from './ResponsibleWorkerField';
 import { useStatusOptions } from './useStatusOptions';
-import { moveEquipment, undoMoveEquipment } from '../../database/equipment/moveEquipment';
+import { moveEquipment, revertEquipmentMove } from '../../database/equipment/moveEquipment';
 import type { LocationUsage } from '../../domain/equipment/locations';
 import {
   applyChanges,
@@ -56,7 +56,7 @@ export function MoveForm({ title, ...data }: MoveFormData & { title: string }): 
   const { showSuccess } = useFeedback();
   const statusOptions = useStatusOptions();
   const move = useDatabaseMutation(moveEquipment);
-  const undoMove = useDatabaseMutation(undoMoveEquipment);
+  const undoMove = useDatabaseMutation(revertEquipmentMove);
   // Saving reloads `data`, which would rearrange the form during its closing transition.
   const [{ items, locations, workers }] = useState(data);
   const listItems = useEquipmentListItems(items, workers);

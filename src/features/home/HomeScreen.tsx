@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { HomeMenu } from './HomeMenu';
 import { HomeTasks } from './HomeTasks';
 import { loadHome } from './loadHome';
-import { PeriodSummary } from './PeriodSummary';
+import { CurrentPeriodCard } from './CurrentPeriodCard';
 import { WelcomeCard } from './WelcomeCard';
 import { useFormatter } from '../../i18n/FormatterProvider';
 import { Screen } from '../../ui/screen/Screen';
@@ -29,7 +29,7 @@ export function HomeScreen(): ReactNode {
       <Text role="heading" variant="title" style={styles.title}>
         {data.hasWorkers ? formatDate(today, 'withLongWeekday') : t`Welcome`}
       </Text>
-      {data.hasWorkers ? <PeriodSummary data={data} /> : <WelcomeCard />}
+      {data.hasWorkers ? <CurrentPeriodCard data={data} /> : <WelcomeCard />}
       <HomeTasks data={data} />
       <HomeMenu data={data} />
     </Screen>

@@ -93,7 +93,7 @@ export function HomeTasks({ data }: { data: HomeData }): ReactNode {
           title={t`${plural(unknownLocationCount, { one: '# item, location unknown', other: '# items, location unknown' })}`}
           subtitle={joinNames(unknownLocationNames, unknownLocationCount)}
           hasChevron
-          onPress={() => navigation.navigate('Equipment', { isLocationUnknown: true })}
+          onPress={() => navigation.navigate('Equipment', { onlyUnknownLocation: true })}
         />
       )}
     </RowCard>

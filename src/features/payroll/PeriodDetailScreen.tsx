@@ -6,7 +6,7 @@ import { PeriodOverview } from './PeriodOverview';
 import { PeriodTable } from './PeriodTable';
 import { RemovedPeriodScreen } from './RemovedPeriodScreen';
 import { getPeriodDetail } from '../../database/payroll/getPeriodDetail';
-import { getNearestPeriod } from '../../database/periods/findPeriod';
+import { getNearestPeriod } from '../../database/periods/getPeriod';
 import type { CalendarDate } from '../../domain/dates';
 import { useFormatter } from '../../i18n/FormatterProvider';
 import type { RouteProps } from '../../routes';

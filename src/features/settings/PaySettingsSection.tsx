@@ -10,7 +10,7 @@ import type { ReactNode } from 'react';
 import { PERIOD_TYPE_LABELS } from './settingsLabels';
 import { SettingsRow } from './SettingsRow';
 import { WEEKDAYS } from './weekdays';
-import { getNearestPeriod } from '../../database/periods/findPeriod';
+import { getNearestPeriod } from '../../database/periods/getPeriod';
 import { useFormatter } from '../../i18n/FormatterProvider';
 import { joinDetails } from '../../i18n/joinDetails';
 import { RowCard } from '../../ui/Card';

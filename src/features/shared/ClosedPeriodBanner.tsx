@@ -4,7 +4,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 
 import { useDatabaseQuery } from './useDatabaseQuery';
-import { getNearestPeriod } from '../../database/periods/findPeriod';
+import { getNearestPeriod } from '../../database/periods/getPeriod';
 import { type CalendarDate, containsDate } from '../../domain/dates';
 import { Banner } from '../../ui/Banner';
 

@@ -28,7 +28,7 @@ function selectFirstQuestion(issue: ValidationIssue): ValidationIssue {
 
 /**
  * Returns the function that runs `save`, asks each question that it raises and runs it again with
- * the answers. A cancelled question is rethrown, so the form shows why nothing was saved.
+ * the answers. A canceled question is rethrown, so the form shows why nothing was saved.
  */
 export function useConfirmedSave(): ConfirmedSave {
   const { t } = useLingui();

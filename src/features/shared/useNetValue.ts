@@ -6,7 +6,7 @@ import type { ListRowProps } from '../../ui/list/ListRow';
 
 type NetValue = Pick<ListRowProps, 'value' | 'valueColor' | 'valueCaption' | 'valueCaptionColor'>;
 
-/** Returns the function that gives a row its net amount: red and labelled when negative. */
+/** Returns the function that gives a row its net amount: red and labeled when negative. */
 export function useNetValue(): (net: Money) => NetValue {
   const { t } = useLingui();
   const { formatMoney } = useFormatter();

@@ -31,7 +31,7 @@ export function usePagedQuery<Input extends object, Item>(
   const { data, error, isError, isPlaceholderData, hasNextPage, isFetchNextPageError } = result;
 
   async function loadNextPage(): Promise<void> {
-    // A next page that cancelled a running refetch would leave the loaded pages outdated.
+    // A next page that canceled a running refetch would leave the loaded pages outdated.
     if (result.isRefetching) {
       await result.refetch({ cancelRefetch: false });
     }

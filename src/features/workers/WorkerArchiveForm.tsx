@@ -5,7 +5,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 
 import { WorkerRow } from './WorkerRow';
-import { archiveWorkers, undoArchiveWorkers } from '../../database/workers/archiveWorkers';
+import { archiveWorkers, revertWorkerArchive } from '../../database/workers/archiveWorkers';
 import type { EquipmentListItem } from '../../domain/equipment/filterEquipment';
 import type { Equipment } from '../../domain/records';
 import type { WorkerProfile } from '../../domain/workers/workerProfile';
@@ -37,7 +37,7 @@ export function WorkerArchiveForm({
   const { sortedWorkers } = useWorkerDirectory(workers);
   const { showSuccess } = useFeedback();
   const saveArchive = useDatabaseMutation(archiveWorkers);
-  const undoArchive = useDatabaseMutation(undoArchiveWorkers);
+  const undoArchive = useDatabaseMutation(revertWorkerArchive);
   const workerCount = workers.length;
   const onlyWorker = workerCount === 1 && workers[0];
   const itemCount = equipment.length;

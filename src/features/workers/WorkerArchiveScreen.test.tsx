@@ -126,7 +126,7 @@ describe('Worker archive', () => {
   });
 });
 
-describe('Worker restore', () => {
+describe('Worker rehire', () => {
   it('rehires from today by default', async () => {
     const { context, user, workerId } = await openRestore();
 

@@ -9,7 +9,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 
 import { useWorkerAnonymization } from './useWorkerAnonymization';
-import { deleteWorkers, undoDeleteWorkers } from '../../database/workers/deleteWorkers';
+import { deleteWorkers, restoreWorkers } from '../../database/workers/deleteWorkers';
 import type { WorkerDetail } from '../../database/workers/getWorker';
 import { describeIssue } from '../../i18n/errors/describeError';
 import { useFormatter } from '../../i18n/FormatterProvider';
@@ -19,7 +19,7 @@ import { useUndoableDelete } from '../shared/useUndoableDelete';
 
 const WORKER_DELETION = {
   deleteRecord: deleteWorkers,
-  restoreRecord: undoDeleteWorkers,
+  restoreRecord: restoreWorkers,
   message: msg`Worker deleted`,
 };
 
@@ -75,7 +75,7 @@ export function useWorkerMenu(worker: WorkerDetail | null): ReturnType<typeof us
         isEditable && {
           label: t`Bring back`,
           icon: ArchiveRestore,
-          onPress: () => navigation.navigate('WorkerRestore', { workerId }),
+          onPress: () => navigation.navigate('WorkerRehire', { workerId }),
         },
       // Stays after anonymization, so that a failed purge can be repeated.
       !isActive && {

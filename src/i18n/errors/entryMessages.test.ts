@@ -23,7 +23,7 @@ describe('entry messages', () => {
     expect(getMessage(issue)).toContain('8.00 h by the clock, but lasts 7.00 h');
   });
 
-  it('count the workers of a refused batch and name the first', () => {
+  it('count the workers of a rejected batch and name the first', () => {
     const issue = { code: 'duplicateAbsence', date: '2027-01-15' };
     const conflicts = [
       { workerId: '1', workerName: 'Amina Yusuf', issue },

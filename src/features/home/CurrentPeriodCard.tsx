@@ -10,7 +10,7 @@ import { SummaryCard } from '../../ui/SummaryCard';
 import { useToday } from '../shared/TodayProvider';
 import { useDaysLeftLabel } from '../shared/useDaysLeftLabel';
 
-export function PeriodSummary({ data }: { data: HomeData }): ReactNode {
+export function CurrentPeriodCard({ data }: { data: HomeData }): ReactNode {
   const { t } = useLingui();
   const { formatMoney, formatDate, formatDateRange } = useFormatter();
   const formatDaysLeft = useDaysLeftLabel();

@@ -1,5 +1,5 @@
 import { ensurePeriods } from './ensurePeriods';
-import { getNearestPeriod } from './findPeriod';
+import { getNearestPeriod } from './getPeriod';
 import { createTestDatabase } from '../../../test/support/createTestDatabase';
 
 describe('getNearestPeriod', () => {

@@ -29,8 +29,8 @@ function createDayCell(
   return cell?.workedMinutes ? createNumberCell(cell.workedMinutes, SCALES.hours) : null;
 }
 
-/** The time sheet. Its totals precede the dates, of which a year has hundreds. */
-export function createAttendanceSheet(
+/** The totals precede the dates, of which a year has hundreds. */
+export function createTimeSheetWorksheet(
   { timeSheet, workers }: PayrollRecords,
   formatter: Formatter,
 ): Worksheet {

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { loadWorkerForm } from './loadWorkerForm';
 import { WorkerFallback } from './WorkerFallback';
 import { WorkerRow } from './WorkerRow';
-import { restoreWorker } from '../../database/workers/archiveWorkers';
+import { rehireWorker } from '../../database/workers/archiveWorkers';
 import type { CalendarDate } from '../../domain/dates';
 import type { WorkerProfile } from '../../domain/workers/workerProfile';
 import { useFormatter } from '../../i18n/FormatterProvider';
@@ -19,19 +19,19 @@ import { useDatabaseMutation } from '../shared/useDatabaseMutation';
 import { useDatabaseQuery } from '../shared/useDatabaseQuery';
 import { useFeedback } from '../shared/useFeedback';
 
-type WorkerRestoreFormProps = { title: string; worker: WorkerProfile; firstOpenDate: CalendarDate };
+type WorkerRehireFormProps = { title: string; worker: WorkerProfile; firstOpenDate: CalendarDate };
 
-function WorkerRestoreForm({ title, worker, firstOpenDate }: WorkerRestoreFormProps): ReactNode {
+function WorkerRehireForm({ title, worker, firstOpenDate }: WorkerRehireFormProps): ReactNode {
   const { t } = useLingui();
   const { formatDate } = useFormatter();
   const { showSuccess } = useFeedback();
-  const saveRestore = useDatabaseMutation(restoreWorker);
+  const saveRehire = useDatabaseMutation(rehireWorker);
 
   const form = useScreenForm({
     defaultValues: { hasGap: true, startDate: firstOpenDate },
     parsers: {},
     async onSubmit({ hasGap, startDate }) {
-      await saveRestore({ workerId: worker.id, startDate: hasGap ? startDate : null });
+      await saveRehire({ workerId: worker.id, startDate: hasGap ? startDate : null });
       showSuccess(t`Worker brought back`);
       form.close();
     },
@@ -63,7 +63,7 @@ function WorkerRestoreForm({ title, worker, firstOpenDate }: WorkerRestoreFormPr
   );
 }
 
-export function WorkerRestoreScreen({ route }: RouteProps<'WorkerRestore'>): ReactNode {
+export function WorkerRehireScreen({ route }: RouteProps<'WorkerRehire'>): ReactNode {
   const { t } = useLingui();
   const query = useDatabaseQuery(loadWorkerForm, route.params);
   const title = t`Bring back`;
@@ -71,5 +71,5 @@ export function WorkerRestoreScreen({ route }: RouteProps<'WorkerRestore'>): Rea
     return <WorkerFallback title={title} isForm query={query} />;
   }
   const { worker, defaults } = query.data;
-  return <WorkerRestoreForm title={title} worker={worker} firstOpenDate={defaults.firstOpenDate} />;
+  return <WorkerRehireForm title={title} worker={worker} firstOpenDate={defaults.firstOpenDate} />;
 }
