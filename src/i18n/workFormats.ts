@@ -2,13 +2,13 @@ import type { I18n } from '@lingui/core';
 import { msg, plural } from '@lingui/core/macro';
 
 import type { DateFormats } from './dateFormats';
+import { joinDetails } from './joinDetails';
 import { PAY_TYPE_LABELS, UNIT_LABELS } from './labels';
 import type { NumberFormats } from './numberFormats';
 import { addDays, type CalendarDate, getDateParts, TENTHS_PER_DAY } from '../domain/dates';
+import { convertMinutesToHundredths } from '../domain/hours';
 import type { Rate, ShiftTimes, Unit } from '../domain/records';
 import { endsNextDay } from '../domain/shifts/shiftLength';
-import { convertMinutesToHundredths } from '../domain/hours';
-import { joinDetails } from './joinDetails';
 
 /** Formats that combine a number or a date with translated words. */
 export type WorkFormats = {

@@ -1,9 +1,9 @@
 import { sql } from 'kysely';
 
 import type { CalendarDate } from '../../domain/dates';
+import type { NamedPieceEntry } from '../../domain/pay/payrollRecords';
 import { type EntryFilter, matchEntries } from '../entries/entryFilter';
 import type { DatabaseContext } from '../transaction';
-import type { NamedPieceEntry } from '../../domain/pay/payrollRecords';
 
 export type PieceEntryListItem = NamedPieceEntry;
 

@@ -3,9 +3,9 @@ import { match } from 'ts-pattern';
 import { findRateOn } from './findRateOn';
 import type { PayInput } from './payInput';
 import type { PayslipRow } from './payLine';
+import { TENTHS_PER_DAY } from '../dates';
 import { type Money, multiplyAndRound } from '../money';
 import { type AbsenceKind, ADJUSTMENT_KINDS, type MoneyAdjustmentKind } from '../records';
-import { TENTHS_PER_DAY } from '../dates';
 
 function isDeductible(kind: AbsenceKind): boolean {
   return match(kind)

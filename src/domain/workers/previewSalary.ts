@@ -1,7 +1,7 @@
 import type { Money } from '../money';
 import { calculatePayLine } from '../pay/calculatePayLine';
-import type { Period, Rate } from '../records';
 import { createPreviewInput } from '../pay/payInput';
+import type { Period, Rate } from '../records';
 
 /** Returns what a monthly `baseRate` from `startDate` pays in `period`. */
 export function previewSalary(

@@ -5,11 +5,11 @@ import { MINUTES_PER_HOUR, TENTHS_PER_DAY } from '../../domain/dates';
 import { multiplyAndRound } from '../../domain/money';
 import type { PayslipRow } from '../../domain/pay/payLine';
 import { getSignedAmount } from '../../domain/pay/payTotals';
+import { THOUSANDTHS_PER_UNIT } from '../../domain/piecework/pieceAmount';
 import type { Formatter } from '../../i18n/createFormatter';
 import { joinDetails } from '../../i18n/joinDetails';
 import { ADJUSTMENT_KIND_LABELS } from '../../i18n/labels';
 import { CARRIED_DEBT_LABEL, PAY_COLUMN_LABELS } from '../../i18n/payLabels';
-import { THOUSANDTHS_PER_UNIT } from '../../domain/piecework/pieceAmount';
 
 /** `detail` is the arithmetic behind `amount`, or the date and reason of an adjustment. */
 export type RowDescription = { title: string; detail: string; amount: string };

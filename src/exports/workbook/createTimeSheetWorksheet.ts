@@ -4,12 +4,12 @@ import type { CellObject } from 'write-excel-file/universal-single-thread';
 import { type Column, createNumberCell, createSummedColumn, SCALES } from './columns';
 import { createSheet, type Worksheet } from './createSheet';
 import { createWorkerColumns } from './recordColumns';
+import { TENTHS_PER_DAY } from '../../domain/dates';
 import type { TimeSheetCell, TimeSheetRow } from '../../domain/entries/buildTimeSheet';
 import { sumBy } from '../../domain/money';
 import type { PayrollRecords } from '../../domain/pay/payrollRecords';
 import type { Formatter } from '../../i18n/createFormatter';
 import { ABSENCE_MARKS, PIECEWORK_MARK } from '../../i18n/labels';
-import { TENTHS_PER_DAY } from '../../domain/dates';
 
 function createDayCell(
   cell: TimeSheetCell | undefined,

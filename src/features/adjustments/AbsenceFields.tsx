@@ -10,6 +10,7 @@ import {
   expandAbsence,
 } from '../../domain/absences/expandAbsence';
 import { listAbsenceRanges } from '../../domain/absences/listAbsenceRanges';
+import { TENTHS_PER_DAY } from '../../domain/dates';
 import { tryParse } from '../../domain/parsing';
 import { ABSENCE_KINDS } from '../../domain/records';
 import type { Formatter } from '../../i18n/createFormatter';
@@ -22,7 +23,6 @@ import { TextField } from '../../ui/form/TextField';
 import { useNumberInput } from '../../ui/form/useNumberInput';
 import type { ParsedForm } from '../../ui/form/useParsedForm';
 import { useSettings } from '../shared/SettingsProvider';
-import { TENTHS_PER_DAY } from '../../domain/dates';
 
 type AbsenceFieldsProps = {
   form: ParsedForm<AdjustmentFormValues>;

@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 
 import type { Worker } from '../../domain/records';
+import { listSelectableWorkers } from '../../domain/workers/selectableWorkers';
 import { RowCard } from '../../ui/Card';
 import { SelectField } from '../../ui/form/SelectField';
 import type { FieldBinding } from '../../ui/form/useParsedForm';
@@ -11,7 +12,6 @@ import { Sheet } from '../../ui/sheet/Sheet';
 import { Text } from '../../ui/Text';
 import { useWorkerDirectory } from '../shared/useWorkerDirectory';
 import { WorkerPicker } from '../shared/WorkerPicker';
-import { listSelectableWorkers } from '../../domain/workers/selectableWorkers';
 
 type ResponsibleWorkerFieldProps = {
   field: FieldBinding<string | null>;

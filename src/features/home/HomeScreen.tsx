@@ -2,10 +2,10 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { CurrentPeriodCard } from './CurrentPeriodCard';
 import { HomeMenu } from './HomeMenu';
 import { HomeTasks } from './HomeTasks';
 import { loadHome } from './loadHome';
-import { CurrentPeriodCard } from './CurrentPeriodCard';
 import { WelcomeCard } from './WelcomeCard';
 import { useFormatter } from '../../i18n/FormatterProvider';
 import { Screen } from '../../ui/screen/Screen';

@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { PayRulesExample } from './PayRulesExample';
 import { useSettingsForm } from './useSettingsForm';
 import { countEarlierOpenPeriods, updatePayRules } from '../../database/settings/updatePayRules';
+import { convertHundredthsToMinutes, convertMinutesToHundredths } from '../../domain/hours';
 import { tryParse } from '../../domain/parsing';
 import {
   OVERTIME_HOURS_RULE,
@@ -24,7 +25,6 @@ import { QueryFallback } from '../shared/QueryFallback';
 import { useSettings } from '../shared/SettingsProvider';
 import { useDatabaseMutation } from '../shared/useDatabaseMutation';
 import { useDatabaseQuery } from '../shared/useDatabaseQuery';
-import { convertHundredthsToMinutes, convertMinutesToHundredths } from '../../domain/hours';
 
 export function PayRulesFormScreen(): ReactNode {
   const { t } = useLingui();

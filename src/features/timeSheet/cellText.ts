@@ -1,9 +1,9 @@
 import { msg } from '@lingui/core/macro';
 
 import type { TimeSheetCell } from '../../domain/entries/buildTimeSheet';
+import { convertMinutesToHundredths } from '../../domain/hours';
 import type { Formatter } from '../../i18n/createFormatter';
 import { ABSENCE_KIND_LABELS, ABSENCE_MARKS, PIECEWORK_MARK } from '../../i18n/labels';
-import { convertMinutesToHundredths } from '../../domain/hours';
 
 const HALF_DAY_TENTHS = 5;
 

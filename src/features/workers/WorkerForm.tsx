@@ -13,6 +13,7 @@ import { updateWorker } from '../../database/workers/updateWorker';
 import type { CalendarDate } from '../../domain/dates';
 import { requireChoice, tryParse } from '../../domain/parsing';
 import { hasSameTerms } from '../../domain/workers/rateHistory';
+import { WORKER_NUMBER_RULE } from '../../domain/workers/workerNumbers';
 import { WORKER_DETAIL_PARSERS } from '../../domain/workers/workerRules';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
@@ -24,7 +25,6 @@ import { Screen } from '../../ui/screen/Screen';
 import { DateField } from '../shared/DateField';
 import { useDatabaseMutation } from '../shared/useDatabaseMutation';
 import { useFeedback } from '../shared/useFeedback';
-import { WORKER_NUMBER_RULE } from '../../domain/workers/workerNumbers';
 
 type WorkerFormProps = WorkerFormData & {
   title: string;

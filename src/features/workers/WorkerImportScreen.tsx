@@ -4,9 +4,9 @@ import type { ReactNode } from 'react';
 import { type WorkerImportData, WorkerImportForm } from './WorkerImportForm';
 import type { DatabaseContext } from '../../database/transaction';
 import { getNewWorkerDefaults } from '../../database/workers/getNewWorkerDefaults';
+import { listWorkerNames } from '../../database/workers/listWorkerNames';
 import { QueryFallback } from '../shared/QueryFallback';
 import { useDatabaseQuery } from '../shared/useDatabaseQuery';
-import { listWorkerNames } from '../../database/workers/listWorkerNames';
 
 async function loadWorkerImport(context: DatabaseContext): Promise<WorkerImportData> {
   return {
