@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { useIsFocused } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { type ReactNode, useContext } from 'react';
@@ -11,6 +12,7 @@ import { ToastContext, useSetToast } from './ToastProvider';
 
 /** Every screen has an outlet, so the toast clears that screen's footer and floating button. */
 export function ToastOutlet(): ReactNode {
+  const { t } = useLingui();
   const styles = useStyles();
   const toast = useContext(ToastContext);
   const setToast = useSetToast();
