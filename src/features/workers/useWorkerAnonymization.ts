@@ -1,7 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
 
-import { anonymizeWorker } from '../../database/workers/anonymizeWorker';
 import type { Worker } from '../../domain/records';
+import { useServices } from '../../services/ServicesContext';
+import { removePersonalDetails } from '../../storage/removePersonalDetails';
 import { useConfirm } from '../../ui/useConfirm';
 import { useDatabaseMutation } from '../shared/useDatabaseMutation';
 import { useFeedback } from '../shared/useFeedback';
@@ -11,7 +12,8 @@ export function useWorkerAnonymization(): (worker: Worker) => Promise<void> {
   const { t } = useLingui();
   const confirm = useConfirm();
   const { runAction, showSuccess } = useFeedback();
-  const saveAnonymization = useDatabaseMutation(anonymizeWorker);
+  const services = useServices();
+  const saveAnonymization = useDatabaseMutation(removePersonalDetails);
   return async ({ id: workerId, number }) => {
     const replacementName = t`Former worker ${number}`;
     const isConfirmed = await confirm({
@@ -22,7 +24,7 @@ export function useWorkerAnonymization(): (worker: Worker) => Promise<void> {
     });
     if (isConfirmed) {
       await runAction(async () => {
-        await saveAnonymization({ workerId, replacementName });
+        await saveAnonymization(services, { workerId, replacementName });
         showSuccess(t`Personal details removed`);
       });
     }
