@@ -9,6 +9,7 @@ import { calculateBalance, getPaymentStatus } from '../../domain/pay/balance';
 import type { Payslip } from '../../domain/pay/payroll';
 import { describeBalance } from '../../exports/payslip/describeBalance';
 import { useFormatter } from '../../i18n/FormatterProvider';
+import { joinDetails } from '../../i18n/joinDetails';
 import { useServices } from '../../services/ServicesContext';
 import { RowCard } from '../../ui/Card';
 import { MoneyField } from '../../ui/form/MoneyField';
@@ -57,7 +58,7 @@ export function PaymentForm({ title, payslip }: { title: string; payslip: Paysli
         <ListRow
           leading={<WorkerAvatar worker={line.worker} />}
           title={line.worker.name}
-          subtitle={describeBalance(line, formatter)}
+          subtitle={joinDetails(`#${line.worker.number}`, describeBalance(line, formatter))}
           valueCaption={formatPeriod(period)}
         />
       </RowCard>

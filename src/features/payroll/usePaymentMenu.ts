@@ -52,7 +52,8 @@ export function usePaymentMenu({ period, lines }: PeriodPayroll): PaymentMenu {
   }
 
   const line = lines.find(({ workerId }) => workerId === selectedWorkerId);
-  const { openAction, sheet } = useMenu(line?.worker.name ?? '', line ? createItems(line) : []);
+  const title = line ? joinDetails(line.worker.name, `#${line.worker.number}`) : '';
+  const { openAction, sheet } = useMenu(title, line ? createItems(line) : []);
   return {
     sheet,
     openMenu(workerId) {
