@@ -24,7 +24,7 @@ const DATE_STYLES = {
   month: { month: 'short' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
-export type DateStyle = keyof typeof DATE_STYLES;
+type DateStyle = keyof typeof DATE_STYLES;
 
 export type DateFormats = {
   uses24HourClock: boolean;

@@ -34,7 +34,7 @@ const LIGHT_COLORS = {
   scrim: '#0D131173',
 };
 
-export type Colors = typeof LIGHT_COLORS;
+type Colors = typeof LIGHT_COLORS;
 export type ColorName = keyof Colors;
 
 const DARK_COLORS: Colors = {

@@ -1,16 +1,17 @@
 import type { EntryFilter } from './entryFilter';
 import { type CalendarDate, getDayDifference } from '../../domain/dates';
+import type { NamedPieceEntry } from '../../domain/pay/payrollRecords';
 import type { ShiftWithOvertime } from '../../domain/shifts/shiftOvertime';
 import { type AbsenceListItem, selectAbsenceGroups } from '../absences/listAbsenceGroups';
 import { type AdjustmentListItem, selectAdjustments } from '../adjustments/listAdjustments';
-import { type PieceEntryListItem, selectPieceEntries } from '../piecework/listPieceEntries';
+import { selectPieceEntries } from '../piecework/listPieceEntries';
 import { selectShifts } from '../shifts/listShifts';
 import { type DatabaseContext, runTransaction } from '../transaction';
 
 /** An absence's `id` and `date` are its `groupId` and `startDate`. */
 export type WorkerEntry =
   | ({ type: 'shift' } & ShiftWithOvertime)
-  | ({ type: 'pieceEntry' } & PieceEntryListItem)
+  | ({ type: 'pieceEntry' } & NamedPieceEntry)
   | ({ type: 'adjustment' } & AdjustmentListItem)
   | ({ type: 'absence'; id: string; date: CalendarDate } & AbsenceListItem);
 

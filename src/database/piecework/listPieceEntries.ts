@@ -5,9 +5,7 @@ import type { NamedPieceEntry } from '../../domain/pay/payrollRecords';
 import { type EntryFilter, matchEntries } from '../entries/entryFilter';
 import type { DatabaseContext } from '../transaction';
 
-export type PieceEntryListItem = NamedPieceEntry;
-
-export type PieceEntryList = { entries: PieceEntryListItem[]; hasMore: boolean };
+export type PieceEntryList = { entries: NamedPieceEntry[]; hasMore: boolean };
 
 /** A null or omitted `date` matches every date. */
 type ListOptions = { date?: CalendarDate | null; limit?: number };
@@ -18,7 +16,7 @@ export function selectPieceEntries(
   { database }: DatabaseContext,
   filter: EntryFilter,
   { date, limit }: ListOptions = {},
-): Promise<PieceEntryListItem[]> {
+): Promise<NamedPieceEntry[]> {
   const query = database
     .selectFrom('pieceEntry')
     .innerJoin('workType', 'workType.id', 'pieceEntry.workTypeId')

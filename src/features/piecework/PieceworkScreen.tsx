@@ -6,11 +6,9 @@ import { type ReactNode, useMemo, useState } from 'react';
 
 import { DateFilterChips } from './DateFilterChips';
 import { loadPiecework, type Piecework, type PieceworkFilter } from './loadPiecework';
-import {
-  DEFAULT_ENTRY_LIMIT,
-  type PieceEntryListItem,
-} from '../../database/piecework/listPieceEntries';
+import { DEFAULT_ENTRY_LIMIT } from '../../database/piecework/listPieceEntries';
 import { groupBy } from '../../domain/collections';
+import type { NamedPieceEntry } from '../../domain/pay/payrollRecords';
 import type { Formatter } from '../../i18n/createFormatter';
 import { useFormatter } from '../../i18n/FormatterProvider';
 import { joinDetails } from '../../i18n/joinDetails';
@@ -33,7 +31,7 @@ const DEFAULT_FILTER: PieceworkFilter = { date: null, limit: DEFAULT_ENTRY_LIMIT
 function createSections(
   { entries, dayTotals }: Piecework,
   { compareText, formatDate, formatMoney, formatQuantity }: Formatter,
-): ListSection<PieceEntryListItem>[] {
+): ListSection<NamedPieceEntry>[] {
   const entriesByDate = groupBy(entries, ({ date }) => date);
   return dayTotals.map(({ date, amount, workTypes }) => {
     const quantityTotals = workTypes.map(

@@ -3,13 +3,13 @@ import type { ReactNode } from 'react';
 
 import { PIECE_ENTRY_DELETION } from './entryDeletions';
 import { useUndoableDelete } from './useUndoableDelete';
-import type { PieceEntryListItem } from '../../database/piecework/listPieceEntries';
+import type { NamedPieceEntry } from '../../domain/pay/payrollRecords';
 import { useFormatter } from '../../i18n/FormatterProvider';
 import { DeletableRow } from '../../ui/list/DeletableRow';
 import type { ListRowProps } from '../../ui/list/ListRow';
 
 type PieceEntryRowProps = Pick<ListRowProps, 'leading' | 'title' | 'subtitle'> & {
-  entry: PieceEntryListItem;
+  entry: NamedPieceEntry;
 };
 
 export function PieceEntryRow({ entry, ...rowProps }: PieceEntryRowProps): ReactNode {

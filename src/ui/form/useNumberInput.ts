@@ -4,7 +4,7 @@ import { getAmountRule, getPriceRule, type NumberRule } from '../../domain/numbe
 import { parseDecimal, removeCurrencySymbol } from '../../domain/numbers/parseDecimal';
 import { useFormatter } from '../../i18n/FormatterProvider';
 
-export type NumberInput = {
+type NumberInput = {
   parseNumber: (text: string, rule: NumberRule) => number;
   /** Money above zero. */
   parseAmount: (text: string) => Money;

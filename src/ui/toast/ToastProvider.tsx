@@ -7,7 +7,7 @@ import type { Action } from '../TextButton';
 
 const TOAST_TIMEOUT_MS = 5000;
 
-export type Toast = { message: string; isError?: boolean; action?: Action };
+type Toast = { message: string; isError?: boolean; action?: Action };
 
 /** Replaces the current toast; null dismisses it. */
 type SetToast = (toast: Toast | null) => void;
