@@ -19,6 +19,12 @@ describe('formatMoney', () => {
 
     expect(normalizeSpaces(formatMoney(amount))).toBe(expected);
   });
+
+  it("follows the region's symbol position", () => {
+    const { formatMoney } = createTestFormatter({ language: 'es', tag: 'es-MX' });
+
+    expect(formatMoney(165_000)).toBe('$1,650.00');
+  });
 });
 
 describe('formatDate', () => {

@@ -40,6 +40,7 @@ export function createNumberFormats(localeTag: string, currency: Currency): Numb
   const currencySample = new Intl.NumberFormat(localeTag, {
     style: 'currency',
     currency: 'EUR',
+    currencyDisplay: 'narrowSymbol',
   }).format(1);
   const isCurrencyPrefix = !/^\d/.test(currencySample);
   const isSymbolAttached = /€\d|\d€/.test(currencySample) && !/[\p{L}.]$/u.test(currency.symbol);

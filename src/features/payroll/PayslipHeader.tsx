@@ -25,11 +25,8 @@ export function PayslipHeader({ period, line, net }: Payslip & { net: RowDescrip
         <ListRow
           leading={<WorkerAvatar worker={line.worker} />}
           title={line.worker.name}
-          subtitle={joinDetails(
-            `#${line.worker.number}`,
-            line.worker.role,
-            formatDateRange(period, 'withYear'),
-          )}
+          subtitle={joinDetails(`#${line.worker.number}`, line.worker.role)}
+          detail={formatDateRange(period, 'withYear')}
           badge={{ label: period.status === 'open' ? t`Draft` : t(PERIOD_STATUS_LABELS.closed) }}
         />
         <View accessible aria-label={`${netLabel}, ${net.amount}`} style={styles.net}>
