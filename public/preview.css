@@ -67,7 +67,6 @@ html.bare body > nav {
     background: #d9ded9;
   }
   #root {
-    border-radius: 24px;
     box-shadow: 0 8px 32px #0002;
   }
 }
