@@ -21,6 +21,8 @@ function createPlatformProject(platform, testMatch) {
 
 module.exports = {
   testTimeout: 120_000,
+  // The heap grows with each screen test file; one worker for all of them could exhaust it.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       displayName: 'logic',
