@@ -3,6 +3,8 @@ import { createTestDatabase } from '../../../test/support/createTestDatabase';
 import { insertRate, insertWorker } from '../../../test/support/insertRecords';
 import { listRateRows } from '../../../test/support/listRateRows';
 
+const LATER_RATE = { payType: 'hourly', baseRate: 1200, startDate: '2027-01-20' };
+
 describe('moveEmploymentStart', () => {
   it('moves the start date back', async () => {
     const context = await createTestDatabase();
@@ -16,12 +18,7 @@ describe('moveEmploymentStart', () => {
   it('moves the rehire date when startDate lies between two employments', async () => {
     const context = await createTestDatabase();
     const { id } = await insertWorker(context, { endDate: '2027-01-05' });
-    await insertRate(context, {
-      workerId: id,
-      payType: 'hourly',
-      baseRate: 1200,
-      startDate: '2027-01-20',
-    });
+    await insertRate(context, { ...LATER_RATE, workerId: id });
 
     await moveEmploymentStart(context, { workerIds: [id], startDate: '2027-01-12' });
 
@@ -34,12 +31,7 @@ describe('moveEmploymentStart', () => {
   it('leaves a worker who is employed on startDate unchanged', async () => {
     const context = await createTestDatabase();
     const { id } = await insertWorker(context, { endDate: '2027-01-19' });
-    await insertRate(context, {
-      workerId: id,
-      payType: 'hourly',
-      baseRate: 1200,
-      startDate: '2027-01-20',
-    });
+    await insertRate(context, { ...LATER_RATE, workerId: id });
 
     await moveEmploymentStart(context, { workerIds: [id], startDate: '2027-01-12' });
 
