@@ -9,7 +9,7 @@ import { WorkTypeFields } from './WorkTypeFields';
 import type { WorkType } from '../../domain/records';
 import { Button } from '../../ui/Button';
 import { SubmitButton } from '../../ui/form/SubmitButton';
-import { useConfirmDiscard } from '../../ui/form/useConfirmDiscard';
+import { useGuardedClose } from '../../ui/form/useGuardedClose';
 import { useParsedForm } from '../../ui/form/useParsedForm';
 import { IconTile } from '../../ui/IconTile';
 import { GroupedList } from '../../ui/list/GroupedList';
@@ -35,7 +35,6 @@ export function WorkTypePicker({
 }: WorkTypePickerProps): ReactNode {
   const { t } = useLingui();
   const formatUnitPrice = useUnitPriceLabel();
-  const confirmDiscard = useConfirmDiscard();
   const [searchText, setSearchText] = useState('');
   const [isAdding, setIsAdding] = useState(workTypes.length === 0);
   const matches = useWorkTypeSearch(workTypes, searchText);
@@ -51,17 +50,13 @@ export function WorkTypePicker({
     setIsAdding(true);
   }
 
-  async function closeForm(): Promise<void> {
-    if (!form.isDirty || (await confirmDiscard())) {
-      onClose();
-    }
-  }
+  const requestClose = useGuardedClose(form, onClose);
 
   if (isAdding) {
     return (
       <Sheet
         title={t`New work type`}
-        onClose={closeForm}
+        onClose={requestClose}
         footer={<SubmitButton form={form} label={t`Save work type`} />}
       >
         <WorkTypeFields fields={form.fields} workType={null} />

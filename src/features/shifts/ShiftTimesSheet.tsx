@@ -5,7 +5,7 @@ import { getShiftTimeValues, ShiftTimeFields } from './ShiftTimeFields';
 import type { ShiftTimes } from '../../domain/records';
 import { BREAK_MINUTES_RULE } from '../../domain/shifts/shiftLength';
 import { SubmitButton } from '../../ui/form/SubmitButton';
-import { useConfirmDiscard } from '../../ui/form/useConfirmDiscard';
+import { useGuardedClose } from '../../ui/form/useGuardedClose';
 import { useNumberInput } from '../../ui/form/useNumberInput';
 import { useParsedForm } from '../../ui/form/useParsedForm';
 import { Sheet, type SheetProps } from '../../ui/sheet/Sheet';
@@ -26,7 +26,6 @@ export function ShiftTimesSheet({
 }: ShiftTimesSheetProps): ReactNode {
   const { t } = useLingui();
   const { parseNumber } = useNumberInput();
-  const confirmDiscard = useConfirmDiscard();
   const form = useParsedForm({
     defaultValues: getShiftTimeValues(times),
     parsers: { breakMinutes: (text) => parseNumber(text, BREAK_MINUTES_RULE) },
@@ -36,11 +35,7 @@ export function ShiftTimesSheet({
     },
   });
 
-  async function requestClose(): Promise<void> {
-    if (!form.isDirty || (await confirmDiscard())) {
-      onClose();
-    }
-  }
+  const requestClose = useGuardedClose(form, onClose);
 
   return (
     <Sheet
